@@ -1,0 +1,3 @@
+export * from "./issues";
+export type * from "./plan";
+export type * from "./records";
