@@ -1,3 +1,19 @@
 export * from "./issues";
 export type * from "./plan";
 export type * from "./records";
+export * from "./tooling";
+export { KN_PER_TONNE, MM_PER_INCH, toDegrees, toRadians } from "./units";
+
+export { calculateBounds } from "./geometry/points";
+
+export type { AdjustedFlange, Adjustment, AdjustmentIssue } from "./part/adjustment";
+export * from "./part/analysis";
+export * from "./part/drawing";
+export * from "./part/formulas";
+export * from "./part/lengthReferences";
+export * from "./part/limits";
+export type { Bend } from "./part/profile";
+export * from "./part/sheetGauges";
+export type { SheetShape } from "./part/sheetPath";
+export { doStepsCoverBends, isDie, type DieSource } from "./part/toolSelection";
+export type { ProfileIssue } from "./part/validation";
