@@ -1,0 +1,61 @@
+import { hasSameContent } from "../api/recordRules";
+import type { AnyRecord } from "../api/records";
+import type { ServiceError } from "../api/ServiceError";
+import {
+  deleteMutation,
+  listRecordMutations,
+  updateMutation,
+  type Mutation,
+} from "../database/mutations";
+import { addOwnVersions, advanceBaseVersion } from "../database/ownVersions";
+import { clearServerCopy, findServerCopy, storeServerCopies } from "../database/records";
+import type { Transaction } from "../database/types";
+
+/** Replaces `mutation` with the server's answer, and bases the record's next mutation on it. */
+export async function acknowledgeMutation(
+  transaction: Transaction,
+  mutation: Mutation,
+  answer: AnyRecord,
+): Promise<void> {
+  await storeServerCopies(transaction, mutation.collection, [answer]);
+  await addOwnVersions(transaction, mutation, mutation.record.version, answer.version);
+  await deleteMutation(transaction, mutation);
+  for (const successor of await listRecordMutations(transaction, mutation)) {
+    const version = await advanceBaseVersion(transaction, successor, successor.record.version);
+    await updateMutation(transaction, successor, { record: { ...successor.record, version } });
+  }
+}
+
+/** Holds `mutation` for the user, unless a later edit of the record supersedes it. */
+export async function holdMutation(
+  transaction: Transaction,
+  mutation: Mutation,
+  error: ServiceError,
+): Promise<void> {
+  const { code, field, currentRecord } = error;
+  const queued = await listRecordMutations(transaction, mutation);
+  // Deleting a part removes the mutations of its sequences, also one that is in flight.
+  if (queued.at(0)?.position !== mutation.position) return;
+
+  if (currentRecord) await storeServerCopies(transaction, mutation.collection, [currentRecord]);
+  if (code === "not_found") await clearServerCopy(transaction, mutation);
+  if (queued.length > 1) return deleteMutation(transaction, mutation);
+  if (!isConflict(error)) {
+    return updateMutation(transaction, mutation, { status: "refused", refusal: { code, field } });
+  }
+  await updateMutation(transaction, mutation, { status: "conflict", idempotencyKey: null });
+  await settleIfEqual(transaction, mutation);
+}
+
+function isConflict({ code, field }: ServiceError): boolean {
+  const isPartDeleted = code === "reference_not_found" && field === "partId";
+  return code === "version_conflict" || code === "not_found" || isPartDeleted;
+}
+
+/** Removes a conflict in which both sides made the same change. */
+export async function settleIfEqual(transaction: Transaction, conflict: Mutation): Promise<void> {
+  const serverCopy = await findServerCopy(transaction, conflict);
+  if (!hasSameContent(conflict.record, serverCopy)) return;
+  if (serverCopy) await acknowledgeMutation(transaction, conflict, serverCopy);
+  else await deleteMutation(transaction, conflict);
+}

@@ -1,0 +1,93 @@
+import { isLive } from "../api/recordRules";
+import type { AnyRecord, RecordKey } from "../api/records";
+import { deleteDraft, findDraft } from "../database/drafts";
+import {
+  deleteRecordMutations,
+  listRecordMutations,
+  updateMutation,
+  type Mutation,
+} from "../database/mutations";
+import { addOwnVersions } from "../database/ownVersions";
+import { findRecord, findServerCopy, listPartSequences } from "../database/records";
+import type { Transaction } from "../database/types";
+import { copyPart, type CopyDependencies } from "./copyPart";
+import { deleteSequenceMutations } from "./enqueue";
+
+/** `copiedPartId` is present when the part was deleted on the server and was saved as a copy. */
+export type Resolution = { copiedPartId?: string };
+
+/** Returns the server's tombstone of the part that `mutation` edits, directly or by a sequence. */
+export async function findPartTombstone(
+  transaction: Transaction,
+  { collection, record }: Mutation,
+): Promise<AnyRecord | undefined> {
+  if (collection !== "parts" && collection !== "sequences") return undefined;
+  const partId = "partId" in record ? record.partId : record.id;
+  const serverPart = await findServerCopy(transaction, { collection: "parts", id: partId });
+  return serverPart && !isLive(serverPart) ? serverPart : undefined;
+}
+
+/** Overwrites only `serverRecord`, which the user has seen. A later version conflicts again. */
+export async function keepLocalRecord(
+  transaction: Transaction,
+  conflict: RecordKey & { serverRecord?: AnyRecord },
+  dependencies: CopyDependencies,
+): Promise<Resolution> {
+  const mutation = (await listRecordMutations(transaction, conflict)).at(0);
+  if (mutation?.status !== "conflict") return {};
+  const tombstone = await findPartTombstone(transaction, mutation);
+  if (tombstone && isLive(mutation.record)) {
+    return { copiedPartId: await copyDeletedPart(transaction, tombstone, dependencies) };
+  }
+  const version = conflict.serverRecord?.version ?? 0;
+  // An editor that is still open on the old version must not raise the same conflict again.
+  await addOwnVersions(transaction, conflict, Math.min(mutation.record.version, version), version);
+  await updateMutation(transaction, mutation, {
+    record: { ...mutation.record, version },
+    status: "waiting",
+    serverErrorCount: 0,
+  });
+  return {};
+}
+
+async function copyDeletedPart(
+  transaction: Transaction,
+  { id, deletedAt }: AnyRecord,
+  dependencies: CopyDependencies,
+): Promise<string> {
+  const sequences = await listPartSequences(transaction, id);
+  const original = {
+    part: await findRecord(transaction, "parts", id),
+    draft: await findDraft(transaction, id),
+    // The sequences that were deleted with the part have its `deletedAt`.
+    sequences: sequences.filter((sequence) => isLive(sequence) || sequence.deletedAt === deletedAt),
+  };
+  await deletePartEdits(transaction, id);
+  return copyPart(transaction, original, dependencies);
+}
+
+/** Drops a held edit. A waiting one stays, since the server may have applied it. */
+export async function discardEdits(transaction: Transaction, key: RecordKey): Promise<void> {
+  const mutation = (await listRecordMutations(transaction, key)).at(0);
+  if (!mutation || mutation.status === "waiting") return;
+  if (key.collection === "parts") await deletePartEdits(transaction, key.id);
+  else await deleteRecordMutations(transaction, key);
+}
+
+async function deletePartEdits(transaction: Transaction, partId: string): Promise<void> {
+  await deleteRecordMutations(transaction, { collection: "parts", id: partId });
+  await deleteDraft(transaction, partId);
+  const serverPart = await findRecord(transaction, "parts", partId);
+  if (!serverPart || !isLive(serverPart)) await deleteSequenceMutations(transaction, partId);
+}
+
+/** Keeps the idempotency key, since a write that was answered with 500 may have been applied. */
+export async function retryRefusal(transaction: Transaction, key: RecordKey): Promise<void> {
+  const mutation = (await listRecordMutations(transaction, key)).at(0);
+  if (mutation?.status !== "refused") return;
+  await updateMutation(transaction, mutation, {
+    status: "waiting",
+    refusal: null,
+    serverErrorCount: 0,
+  });
+}
