@@ -3,7 +3,7 @@ import type { SendRequest } from "./httpClient";
 import { COLLECTIONS, isLive, omitServerFields } from "./recordRules";
 import type { AnyRecord, Changes, Collection } from "./records";
 
-const COLLECTION_PATHS: Record<Collection, string> = {
+export const COLLECTION_PATHS: Record<Collection, string> = {
   materials: "/materials",
   machines: "/machines",
   tools: "/tools",
