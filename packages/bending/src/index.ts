@@ -17,3 +17,8 @@ export * from "./part/sheetGauges";
 export type { SheetShape } from "./part/sheetPath";
 export { doStepsCoverBends, isDie, type DieSource } from "./part/toolSelection";
 export type { ProfileIssue } from "./part/validation";
+
+export * from "./sequence/editing";
+export { evaluateSequence } from "./sequence/evaluateSequence";
+export { getOppositeSide } from "./step/bendMasks";
+export * from "./step/scene";

@@ -1,4 +1,4 @@
-import type { Point } from "../records";
+import type { Bounds, Point } from "../records";
 import { CHORD_TOLERANCE_MM } from "../tolerances";
 import { getArcCenter, type PathArc, type Station } from "./stations";
 
@@ -102,4 +102,17 @@ function hasSeparatingAxis(box: Box, other: Box): boolean {
 
 export function doBoxesOverlap(first: Box, second: Box): boolean {
   return !hasSeparatingAxis(first, second) && !hasSeparatingAxis(second, first);
+}
+
+/** An upper bound of the distance from the origin to any point of the box. */
+export function calculateBoxReach(box: Box): number {
+  return Math.sqrt(box.x * box.x + box.y * box.y) + box.halfLengthMm + box.halfWidthMm;
+}
+
+export function getBoxBounds({ x, y, axisX, axisY, halfLengthMm, halfWidthMm }: Box): Bounds {
+  const cosine = Math.abs(axisX);
+  const sine = Math.abs(axisY);
+  const halfX = cosine * halfLengthMm + sine * halfWidthMm;
+  const halfY = sine * halfLengthMm + cosine * halfWidthMm;
+  return { minX: x - halfX, minY: y - halfY, maxX: x + halfX, maxY: y + halfY };
 }

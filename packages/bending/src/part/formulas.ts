@@ -7,6 +7,14 @@ export type BendSection = { angleDeg: number; insideRadiusMm: number; thicknessM
 /** Makers' charts use 1.33 to 1.55. An overload check takes the high side. */
 const FORCE_FACTOR = 1.5;
 
+export function calculateInsideRadius(
+  material: Material,
+  dieOpeningMm: number,
+  overrideMm?: number,
+): number {
+  return overrideMm ?? dieOpeningMm * material.radiusFactor;
+}
+
 /** Length of the neutral axis through the bend. */
 export function calculateBendAllowance(section: BendSection, kFactor: number): number {
   return toRadians(section.angleDeg) * (section.insideRadiusMm + kFactor * section.thicknessMm);

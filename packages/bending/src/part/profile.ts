@@ -5,6 +5,7 @@ import {
   calculateBendDeduction,
   calculateCommandedAngle,
   calculateForcePerMetre,
+  calculateInsideRadius,
   calculateOutsideSetback,
   type BendSection,
 } from "./formulas";
@@ -46,7 +47,7 @@ function resolveBend({ part, material }: PartInput, bendIndex: number, dieOpenin
   }
   const section = {
     angleDeg: bendAngleDeg,
-    insideRadiusMm: part.insideRadiusOverrideMm ?? dieOpeningMm * material.radiusFactor,
+    insideRadiusMm: calculateInsideRadius(material, dieOpeningMm, part.insideRadiusOverrideMm),
     thicknessMm: part.thicknessMm,
   };
   return {

@@ -1,0 +1,14 @@
+/** Caches the results of `compute` by the identity of its argument. */
+export function memoize<Key, Value extends object>(
+  compute: (key: Key) => Value,
+): (key: Key) => Value {
+  const cache = new Map<Key, Value>();
+  return (key) => {
+    let value = cache.get(key);
+    if (!value) {
+      value = compute(key);
+      cache.set(key, value);
+    }
+    return value;
+  };
+}
