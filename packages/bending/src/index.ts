@@ -10,7 +10,11 @@ export type { AdjustedFlange, Adjustment, AdjustmentIssue } from "./part/adjustm
 export * from "./part/analysis";
 export * from "./part/drawing";
 export * from "./part/formulas";
-export * from "./part/lengthReferences";
+export {
+  calculateReferenceOffset,
+  isTangentReferenceAllowed,
+  resolveLengthReference,
+} from "./part/lengthReferences";
 export * from "./part/limits";
 export type { Bend } from "./part/profile";
 export * from "./part/sheetGauges";
@@ -22,3 +26,14 @@ export * from "./sequence/editing";
 export { evaluateSequence } from "./sequence/evaluateSequence";
 export { getOppositeSide } from "./step/bendMasks";
 export * from "./step/scene";
+export * from "./sequence/summary";
+
+export * from "./planner/fixes";
+export * from "./planner/planSequence";
+export * from "./planner/toolOptions";
+
+export * from "./backgauge/correction";
+export { getBendSetup, selectEffectiveTestBends, type BendSetup } from "./depth/calibration";
+export * from "./depth/machineScale";
+export * from "./depth/storedTestBends";
+export * from "./depth/testBends";

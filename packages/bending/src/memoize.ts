@@ -1,11 +1,9 @@
 /** Caches the results of `compute` by the identity of its argument. */
-export function memoize<Key, Value extends object>(
-  compute: (key: Key) => Value,
-): (key: Key) => Value {
+export function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
   const cache = new Map<Key, Value>();
   return (key) => {
     let value = cache.get(key);
-    if (!value) {
+    if (value === undefined) {
       value = compute(key);
       cache.set(key, value);
     }

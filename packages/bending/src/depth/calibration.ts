@@ -1,5 +1,7 @@
 import { calculateCommandedAngle, calculateInsideRadius } from "../part/formulas";
-import type { Material, TestBend } from "../records";
+import { getStepTools } from "../part/toolSelection";
+import type { StepParameters } from "../plan";
+import type { Material, PartInput, TestBend } from "../records";
 import { getMaxStrokeAngle } from "../step/stroke";
 import { roundAxisValue } from "../tolerances";
 import {
@@ -90,7 +92,7 @@ export function isTestDepthInRange(stack: ToolStack, depthMm: number): boolean {
   return depthMm > 0 && depthMm <= roundAxisValue(calculateBottomingDepth(stack));
 }
 
-export function doesTestBendMatch(stack: ToolStack, testBend: TestBend): boolean {
+function doesTestBendMatch(stack: ToolStack, testBend: TestBend): boolean {
   return (
     testBend.punchId === stack.punch.id &&
     testBend.dieId === stack.die.id &&
@@ -122,4 +124,13 @@ export function calibrateDepth(setup: BendSetup, testBends: readonly TestBend[] 
     model: effective.length > 0 ? fitDepthModel(setup, effective) : createNominalModel(setup),
     testBendCount: effective.length,
   };
+}
+
+/** The setup of a step whose tools are in `input.tools`. */
+export function getBendSetup(
+  { part, material, tools }: PartInput,
+  step: Pick<StepParameters, "punchId" | "dieId">,
+): BendSetup {
+  const { thicknessMm, insideRadiusOverrideMm } = part;
+  return { ...getStepTools(tools, step), thicknessMm, material, insideRadiusOverrideMm };
 }

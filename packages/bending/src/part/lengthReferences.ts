@@ -15,7 +15,8 @@ export function resolveLengthReference(
   return reference ?? "outside";
 }
 
-function calculateEndOffset(reference?: LengthReference, bend?: BendSection): number {
+/** What one end adds to the outside length. A cut edge has no `bend`. */
+export function calculateEndOffset(reference?: LengthReference, bend?: BendSection): number {
   if (!bend) return 0;
   const tangent = Math.tan(toRadians(bend.angleDeg) / 2);
   switch (resolveLengthReference(reference, bend.angleDeg)) {

@@ -22,6 +22,18 @@ export function findDie(tools: readonly Tool[], dieId: string): Die | undefined 
   return tools.find((tool): tool is Die => tool.id === dieId && isDie(tool));
 }
 
+export function getStepTools(
+  tools: readonly Tool[],
+  { punchId, dieId }: Pick<StepParameters, "punchId" | "dieId">,
+): { punch: Tool; die: Die } {
+  const punch = findPunch(tools, punchId);
+  const die = findDie(tools, dieId);
+  if (!punch || !die) {
+    throw new RangeError(`tools must contain punchId ${punchId} and dieId ${dieId}`);
+  }
+  return { punch, die };
+}
+
 export function listOwnedPunches(tools: readonly Tool[]): Tool[] {
   return tools.filter((tool) => tool.kind === "punch" && !tool.deletedAt);
 }

@@ -1,5 +1,5 @@
 import { resolvePart, type Profile, type ResolvedPart } from "../part/profile";
-import { findDie, findPunch, selectDieOpenings } from "../part/toolSelection";
+import { getStepTools, selectDieOpenings } from "../part/toolSelection";
 import type { StepParameters } from "../plan";
 import type { PlanInput } from "../records";
 import { getFormedMask, getOppositeSide, type BendMask } from "./bendMasks";
@@ -48,12 +48,8 @@ export function createStepContext(
   steps: readonly StepParameters[],
   stepIndex: number,
 ): StepContext {
-  const { bendIndex, gaugeSide, punchId, punchReversed, dieId } = steps[stepIndex];
-  const punch = findPunch(sequence.input.tools, punchId);
-  const die = findDie(sequence.input.tools, dieId);
-  if (!punch || !die) {
-    throw new RangeError(`tools must contain punchId ${punchId} and dieId ${dieId}`);
-  }
+  const { bendIndex, gaugeSide, punchReversed } = steps[stepIndex];
+  const { punch, die } = getStepTools(sequence.input.tools, steps[stepIndex]);
   const profile = sequence.adjustedProfile;
   const formedMask = getFormedMask(steps, stepIndex);
   return {
