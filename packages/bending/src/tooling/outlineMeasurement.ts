@@ -22,6 +22,7 @@ export const MAX_OUTLINE_POINT_COUNT = 2000;
 const MEASUREMENT_TOLERANCE_MM = 0.0015;
 /** Coarser than the measurement, since every stored point slows the collision check. */
 const STORAGE_TOLERANCE_MM = 0.02;
+const MIN_FACE_LENGTH_MM = 1;
 const QUARTER_TURNS_DEG = [0, 180, 90, 270];
 const AXIS_CANDIDATE_COUNT = 4;
 const FEATURE_FINDERS = { punch: findPunchTips, die: findDieGrooves };
@@ -47,6 +48,15 @@ export function mirrorOutline(outline: readonly Point[]): Point[] {
   return roundOutline(mirrorPoints(outline).reverse());
 }
 
+/** Keeps both ends of every face, so that a face between two radii stays exactly level. */
+function coarsenRadii(outline: readonly Point[]): Point[] {
+  const faceEnds = getOutlineEdges(outline)
+    .filter(({ length }) => length >= MIN_FACE_LENGTH_MM)
+    .flatMap(({ start, end }) => [start, end]);
+  const keptPoints = new Set([...simplifyOutline(outline, STORAGE_TOLERANCE_MM), ...faceEnds]);
+  return outline.filter((point) => keptPoints.has(point));
+}
+
 function createMeasuredTool(
   outline: readonly Point[],
   kind: Tool["kind"],
@@ -62,7 +72,7 @@ function createMeasuredTool(
       dieOpeningMm: roundMeasuredLength(dieOpeningMm),
       dieShoulderRadiusMm: roundMeasuredLength(dieShoulderRadiusMm),
     }),
-    profilePolygon: roundOutline(simplifyOutline(translated, STORAGE_TOLERANCE_MM)),
+    profilePolygon: roundOutline(coarsenRadii(translated)),
   };
 }
 

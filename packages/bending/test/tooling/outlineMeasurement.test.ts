@@ -137,6 +137,18 @@ describe("findSeatingFaces", () => {
     expect(getSeatHeights(punch)).toEqual([100, 130]);
   });
 
+  it("finds a face between two radii", () => {
+    const [rearRadius, frontRadius] = [5, -5].map((x, index) =>
+      sampleArc(
+        { center: { x, y: 99 }, radius: 1, startRad: (index * Math.PI) / 2, sweepRad: Math.PI / 2 },
+        18,
+      ),
+    );
+    const [punch] = measurePoints([...parsePoints("-6,6 0,0 6,6"), ...rearRadius, ...frontRadius]);
+
+    expect(getSeatHeights(punch)).toEqual([100]);
+  });
+
   it("omits the faces of a die that point up", () => {
     expect(getSeatHeights(buildTemplateTool("vDie"))).toEqual([80]);
   });
