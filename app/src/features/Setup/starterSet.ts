@@ -1,6 +1,6 @@
-import { buildTemplateTool, type ToolTemplate } from "@bendline/bending";
+import { buildTemplateTool, KN_PER_TONNE, type ToolTemplate } from "@bendline/bending";
 
-import type { RecordInput } from "../../services/api/records";
+import type { Machine, RecordInput } from "../../services/api/records";
 
 type StarterSet = {
   machines: RecordInput<"machines">[];
@@ -8,7 +8,7 @@ type StarterSet = {
   tools: RecordInput<"tools">[];
 };
 
-export const DEFAULT_MACHINE: Omit<RecordInput<"machines">, "id"> = {
+const METRIC_MACHINE: Omit<RecordInput<"machines">, "id"> = {
   name: "Press brake",
   maxTonnage: 100,
   gaugeFingerOffsetMm: 0,
@@ -34,6 +34,10 @@ export const DEFAULT_MACHINE: Omit<RecordInput<"machines">, "id"> = {
     flip: "Flip",
   },
 };
+
+export function createDefaultMachine(lengthUnit: Machine["lengthUnit"]): typeof METRIC_MACHINE {
+  return { ...METRIC_MACHINE, ...(lengthUnit === "inch" && { lengthUnit, forceUnit: "usTon" }) };
+}
 
 export const DEFAULT_MATERIAL: Omit<RecordInput<"materials">, "id"> = {
   name: "Mild steel",
@@ -67,9 +71,9 @@ const MATERIALS: (typeof DEFAULT_MATERIAL)[] = [
 ];
 
 const PUNCHES: { name: string; template: ToolTemplate; maxLoadKnPerM: number }[] = [
-  { name: "Straight 85°", template: "straightPunch", maxLoadKnPerM: 400 },
-  { name: "Gooseneck 85°", template: "gooseneckPunch", maxLoadKnPerM: 500 },
-  { name: "Acute 28°", template: "acutePunch", maxLoadKnPerM: 700 },
+  { name: "Straight 85°", template: "straightPunch", maxLoadKnPerM: 40 * KN_PER_TONNE },
+  { name: "Gooseneck 85°", template: "gooseneckPunch", maxLoadKnPerM: 50 * KN_PER_TONNE },
+  { name: "Acute 28°", template: "acutePunch", maxLoadKnPerM: 70 * KN_PER_TONNE },
 ];
 
 type DieRow = [
@@ -77,31 +81,31 @@ type DieRow = [
   angleDeg: number,
   dieShoulderRadiusMm: number,
   bodyWidthMm: number,
-  maxLoadKnPerM: number,
+  maxLoadTonnesPerM: number,
 ];
 
 const DIE_BASE_WIDTH_MM = 60;
 const DIES: DieRow[] = [
-  [6, 85, 0.8, 14, 980],
-  [8, 85, 1, 16, 980],
-  [10, 85, 1, 18, 980],
-  [12, 85, 1.5, 20, 980],
-  [16, 85, 1.5, 26, 980],
-  [20, 85, 2, 30, 980],
-  [25, 85, 2.5, 36, 980],
-  [32, 85, 3, 46, 980],
-  [40, 85, 4, 56, 980],
-  [50, 85, 5, 70, 980],
-  [63, 85, 5, 84, 980],
-  [80, 85, 6, 104, 980],
-  [8, 30, 1, 18, 350],
-  [12, 30, 1.5, 24, 400],
-  [16, 30, 2, 30, 450],
-  [25, 30, 3, 42, 500],
+  [6, 85, 0.8, 14, 100],
+  [8, 85, 1, 16, 100],
+  [10, 85, 1, 18, 100],
+  [12, 85, 1.5, 20, 100],
+  [16, 85, 1.5, 26, 100],
+  [20, 85, 2, 30, 100],
+  [25, 85, 2.5, 36, 100],
+  [32, 85, 3, 46, 100],
+  [40, 85, 4, 56, 100],
+  [50, 85, 5, 70, 100],
+  [63, 85, 5, 84, 100],
+  [80, 85, 6, 104, 100],
+  [8, 30, 1, 18, 35],
+  [12, 30, 1.5, 24, 40],
+  [16, 30, 2, 30, 45],
+  [25, 30, 3, 42, 50],
 ];
 
 function createDie(row: DieRow): Omit<RecordInput<"tools">, "id"> {
-  const [dieOpeningMm, angleDeg, dieShoulderRadiusMm, bodyWidthMm, maxLoadKnPerM] = row;
+  const [dieOpeningMm, angleDeg, dieShoulderRadiusMm, bodyWidthMm, maxLoadTonnesPerM] = row;
   const baseWidthMm = Math.max(DIE_BASE_WIDTH_MM, bodyWidthMm);
   return {
     ...buildTemplateTool("vDie", {
@@ -112,18 +116,21 @@ function createDie(row: DieRow): Omit<RecordInput<"tools">, "id"> {
       baseWidthMm,
     }),
     name: `V${dieOpeningMm} ${angleDeg}°`,
-    maxLoadKnPerM,
+    maxLoadKnPerM: maxLoadTonnesPerM * KN_PER_TONNE,
   };
 }
 
 /** Returns a generic machine, materials and tools as API bodies, marked as typical values. */
-export function createStarterSet(generateId: () => string): StarterSet {
+export function createStarterSet(
+  generateId: () => string,
+  lengthUnit: Machine["lengthUnit"] = "mm",
+): StarterSet {
   function createRecord<Fields>(fields: Fields): Fields & { id: string; hasTypicalValues: true } {
     return { ...fields, id: generateId(), hasTypicalValues: true };
   }
   const punches = PUNCHES.map((punch) => ({ ...buildTemplateTool(punch.template), ...punch }));
   return {
-    machines: [createRecord(DEFAULT_MACHINE)],
+    machines: [createRecord(createDefaultMachine(lengthUnit))],
     materials: MATERIALS.map(createRecord),
     tools: [...punches, ...DIES.map(createDie)].map(createRecord),
   };

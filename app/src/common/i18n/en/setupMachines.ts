@@ -1,0 +1,113 @@
+export const machines = {
+  title: "Machines",
+  add: "Add machine",
+  new: "New machine",
+  empty: "No machine yet",
+  typical: "Typical values. Check them against your brake, then save.",
+  frame: "Ram and table",
+  frameHelp: "Measured from front to back. A tall flange can hit either.",
+  backgauge: "Backgauge",
+  backgaugeHelp:
+    "X runs from the bend line to the finger, R up from the top of the die. The finger offset is added to every X.",
+  gaugeHeightAxisHelp: "Off: Program shows R as a hand setting.",
+  columns: "Program columns",
+  columnsHelp: "Make them match your controller, so values are copied without thinking twice.",
+  fields: {
+    maxTonnage: "Max force",
+    forceUnit: "Force unit",
+    lengthUnit: "Length unit",
+    angleConvention: "Angle column shows",
+    ramThicknessMm: "Ram width",
+    tableWidthMm: "Table width",
+    fingerHeightMm: "Finger height",
+    gaugeFingerOffsetMm: "Finger offset",
+    backgaugeMinMm: "Shortest X",
+    backgaugeMaxMm: "Longest X",
+    gaugeHeightMinMm: "Lowest R",
+    gaugeHeightMaxMm: "Highest R",
+    hasGaugeHeightAxis: "Powered R axis",
+  },
+  choices: {
+    mm: "mm",
+    inch: "inch",
+    inside: "Inside angle",
+    bend: "Bend angle",
+    tonne: "Tonnes",
+    usTon: "US tons",
+    kilonewton: "kN",
+  },
+  columnLabels: {
+    step: "Step label",
+    angle: "Angle label",
+    depth: "Depth label",
+    backgauge: "Backgauge label",
+    r: "R label",
+    punch: "Punch label",
+    die: "Die label",
+    flip: "Flip label",
+  },
+  preview: { title: "Preview", punch: "Straight", die: "V16", flip: "Flip" },
+  diagram: {
+    label: "Side view of the ram, the table and the backgauge finger",
+    ram: "Ram {{value}}",
+    table: "Table {{value}}",
+    finger: "Finger {{value}}",
+    backgauge: "X {{value}} to {{maxValue}}",
+    gaugeHeight: "R {{value}} to {{maxValue}}",
+  },
+  labelRequired: "Enter a label.",
+  forceNotPositive: "Enter more than 0.",
+  forceTooLarge: "That is more than any brake has. Check the unit.",
+  backgaugeOrder: "Must be more than the shortest X.",
+  gaugeHeightOrder: "Can't be below the lowest R.",
+} as const;
+
+export const reference = {
+  title: "Y reference",
+  help: "Set it once, and Program shows Y as your controller does.",
+  isSet: "Y referenced",
+  isNotSet: "Y not referenced",
+  notSetMessage: "Program shows depth from sheet contact.",
+  needsTools: "Add a punch and a die under Tools first.",
+  summary: {
+    rises:
+      "Y reads {{reading}} with {{stack}} of punch, sheet and die, and rises as the ram goes down.",
+    falls:
+      "Y reads {{reading}} with {{stack}} of punch, sheet and die, and falls as the ram goes down.",
+  },
+  start: "Set Y reference",
+  repeat: "Set again",
+  remove: "Remove",
+  removeTitle: "Remove the Y reference?",
+  removeMessage:
+    "Program goes back to depth from sheet contact. Test bends made with this reference stop counting.",
+  progress: "Step {{step}} of {{stepCount}}. ",
+  steps: {
+    mount: {
+      title: "Mount a punch and a die",
+      message: "Choose the pair that is in the brake. Every Y depends on their heights.",
+    },
+    sheet: {
+      title: "Lay a flat sheet on the die",
+      message: "Measure its thickness with a caliper.",
+    },
+    direction: {
+      title: "Lower the ram slowly",
+      message: "Watch Y on the controller while the ram moves down.",
+    },
+    contact: {
+      title: "Stop where the punch touches",
+      message:
+        "The punch holds the sheet but doesn't bend it. Type the Y that the controller shows. Earlier test bends on this machine stop counting.",
+    },
+  },
+  height: "Working height {{height}}.",
+  typicalHeight:
+    "Working height {{height}} is a typical value. Measure your tool before you go on.",
+  toolRequired: "Choose the tool that is mounted.",
+  thickness: "Sheet thickness",
+  direction: "As the ram goes down",
+  directions: { rises: "Y gets larger", falls: "Y gets smaller" },
+  directionRequired: "Choose what Y does.",
+  reading: "Y on the controller",
+} as const;
