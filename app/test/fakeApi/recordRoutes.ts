@@ -5,7 +5,7 @@ import { ProblemError } from "./problems";
 import { stampRecord, storeRecord, storeTombstone } from "./recordStore";
 import type { Route, RouteContext } from "./router";
 import type { FakeResponse, FakeShop } from "./state";
-import { validateBody } from "./validation";
+import { validateBody, validateFlanges } from "./validation";
 
 const RESOURCES = {
   materials: { schema: "Material", access: "setup" },
@@ -35,18 +35,26 @@ function checkReferences(shop: FakeShop, object, pathPrefix = "") {
   object.steps?.forEach((step, index) => checkReferences(shop, step, `steps.${index}.`));
 }
 
-function getWritableRecord({ account, id }: RouteContext, collection: Collection) {
-  const record = account.shop.records[collection].get(id);
-  if (!record) throw new ProblemError("not_found");
-  if (collection === "testBends" && account.role === "operator" && record.ownerId !== account.id) {
+function getWritableRecord({ account, id }: RouteContext, collection: Collection, version: number) {
+  const currentRecord = account.shop.records[collection].get(id);
+  if (!currentRecord) throw new ProblemError("not_found");
+  if (
+    collection === "testBends" &&
+    account.role === "operator" &&
+    currentRecord.ownerId !== account.id
+  ) {
     throw new ProblemError("role_required");
   }
-  return record;
+  const isDeletedPart = collection === "parts" && !isLive(currentRecord);
+  if (currentRecord.version !== version || isDeletedPart)
+    throw new ProblemError("version_conflict", { currentRecord });
+  return currentRecord;
 }
 
 function parseRecord({ state, account, body }: RouteContext, collection: Collection) {
   const record = stampRecord(state, account, collection, body);
   validateBody(RESOURCES[collection].schema, record);
+  if (collection === "parts") validateFlanges(record.flanges);
   return record;
 }
 
@@ -62,22 +70,16 @@ function createRecord(context: RouteContext, collection: Collection) {
 function updateRecord(context: RouteContext, collection: Collection) {
   const { shop } = context.account;
   const record = parseRecord(context, collection);
-  const currentRecord = getWritableRecord(context, collection);
-  const isDeletedPart = collection === "parts" && !isLive(currentRecord);
-  if (currentRecord.version !== context.body.version || isDeletedPart) {
-    throw new ProblemError("version_conflict", { currentRecord });
-  }
+  getWritableRecord(context, collection, context.body.version);
   checkReferences(shop, record);
   return { status: 200, body: storeRecord(context.state, shop, collection, record) };
 }
 
 function deleteRecord(context: RouteContext, collection: Collection) {
   const { state, account, id, query } = context;
-  const currentRecord = getWritableRecord(context, collection);
-  if (currentRecord.version !== query.version || !isLive(currentRecord)) {
-    throw new ProblemError("version_conflict", { currentRecord });
-  }
-  return { status: 200, body: storeTombstone(state, account.shop, collection, id) };
+  const record = getWritableRecord(context, collection, query.version);
+  const tombstone = isLive(record) ? storeTombstone(state, account.shop, collection, id) : record;
+  return { status: 200, body: tombstone };
 }
 
 function writeIdempotently(context: RouteContext, write: () => FakeResponse) {

@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { load } from "js-yaml";
 import { z } from "zod";
+import type { Flange } from "../../src/services/api/records";
 import { ProblemError } from "./problems";
 
 const CONTRACT_PATH = join(__dirname, "../../../server/api/openapi.yaml");
@@ -37,4 +38,14 @@ export function validateBody(schemaName: string, body: unknown) {
 export function validatePassword(field: string, password: string) {
   const byteCount = Buffer.byteLength(password);
   if (byteCount < 8 || byteCount > 72) throw new ProblemError("validation_failed", { field });
+}
+
+export function validateFlanges(flanges: Flange[]) {
+  flanges.forEach((flange, index) => {
+    if (flange.index !== index)
+      throw new ProblemError("validation_failed", { field: `flanges.${index}.index` });
+    if ((index === flanges.length - 1) !== (flange.bendAngleDeg === undefined)) {
+      throw new ProblemError("validation_failed", { field: `flanges.${index}.bendAngleDeg` });
+    }
+  });
 }

@@ -1,4 +1,4 @@
-import initSqlJs from "sql.js/dist/sql-wasm-inline.js";
+import initSqlJs from "sql.js";
 import type { SqliteConnection } from "../../src/services/database/types";
 
 let sqlJs: ReturnType<typeof initSqlJs> | undefined;
@@ -6,6 +6,7 @@ let sqlJs: ReturnType<typeof initSqlJs> | undefined;
 /** An in-memory SQLite database that outlives its connections, as a file does. */
 export async function createTestStorage() {
   const database = new (await (sqlJs ??= initSqlJs())).Database();
+  database.run("PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE");
   let failingStatements: RegExp | undefined;
 
   async function openConnection(): Promise<SqliteConnection> {

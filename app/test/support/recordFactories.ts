@@ -118,7 +118,7 @@ function createSketch(flanges: Flange[]) {
   const points = [{ x: 0, y: 0 }];
   let headingRad = 0;
   for (const { lengthMm, bendAngleDeg = 0, direction } of flanges) {
-    const { x, y } = points.at(-1);
+    const { x, y } = points[points.length - 1];
     points.push({ x: x + lengthMm * Math.cos(headingRad), y: y + lengthMm * Math.sin(headingRad) });
     headingRad += ((direction === "up" ? bendAngleDeg : -bendAngleDeg) * Math.PI) / 180;
   }

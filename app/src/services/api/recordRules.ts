@@ -52,3 +52,9 @@ export function listReferences(record: AnyRecord): RecordKey[] {
   }
   return [...references.values()];
 }
+
+/** Returns the key of a part itself, or of the part that a sequence belongs to. */
+export function findPartKey(collection: Collection, record: AnyRecord): RecordKey | undefined {
+  if ("partId" in record) return { collection: "parts", id: record.partId };
+  return collection === "parts" ? { collection, id: record.id } : undefined;
+}

@@ -63,12 +63,22 @@ export async function findServerCopy(
   return row?.serverCopy ?? undefined;
 }
 
-/** Returns the rows that the running full load has not confirmed and that match `condition`. */
-export function listStaleRows({ orm, scope }: Transaction, condition?: SQL): Promise<RecordRow[]> {
+export function listRows({ orm, scope }: Transaction, condition?: SQL): Promise<RecordRow[]> {
   return orm
     .select()
     .from(records)
-    .where(and(eq(records.scopeId, scope.id), eq(records.isStale, true), condition));
+    .where(and(eq(records.scopeId, scope.id), condition));
+}
+
+/** Returns the rows that the running full load has not confirmed and that match `condition`. */
+export function listStaleRows(transaction: Transaction, condition?: SQL): Promise<RecordRow[]> {
+  return listRows(transaction, and(eq(records.isStale, true), condition));
+}
+
+/** Selects the rows of any number of `keys` with one parameter. */
+export function matchAnyKey(keys: RecordKey[]): SQL {
+  const pairs = JSON.stringify(keys.map(({ collection, id }) => [collection, id]));
+  return sql`(${records.collection}, ${records.id}) in (select value ->> 0, value ->> 1 from json_each(${pairs}))`;
 }
 
 function createRow(

@@ -15,19 +15,21 @@ export const settings = sqliteTable("settings", {
   value: text("value", { mode: "json" }).notNull(),
 });
 
-/** One row per server, shop and user. Every table below is partitioned by it. */
+/**
+ * One row per shop and user. Every table below is partitioned by it. The two UUIDs also identify
+ * the server, whose address can change while edits are queued.
+ */
 export const scopes = sqliteTable(
   "scopes",
   {
     id: integer("id").primaryKey({ autoIncrement: true }),
-    serverUrl: text("server_url").notNull(),
     shopId: text("shop_id").notNull(),
     userId: text("user_id").notNull(),
     cursor: text("cursor"),
     /** False until a pull that started without a cursor has reached its last page. */
     isLoaded: integer("is_loaded", { mode: "boolean" }).notNull().default(false),
   },
-  (table) => [uniqueIndex("scopes_identity").on(table.serverUrl, table.shopId, table.userId)],
+  (table) => [uniqueIndex("scopes_identity").on(table.shopId, table.userId)],
 );
 
 /** One row per known record. `serverCopy` is null while the record exists only in `mutations`. */

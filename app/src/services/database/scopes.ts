@@ -4,23 +4,20 @@ import { hasMutation } from "./records";
 import { localState, records, scopes } from "./schema";
 import type { Orm, Scope, Transaction } from "./types";
 
-type ScopeIdentity = { serverUrl: string; shopId: string; userId: string };
+type ScopeIdentity = { shopId: string; userId: string };
 type PullProgress = { cursor: string | null; isLoaded: boolean };
 
 export async function openScope(orm: Orm, identity: ScopeIdentity): Promise<Scope> {
   const [scope] = await orm
     .insert(scopes)
     .values(identity)
-    .onConflictDoUpdate({ target: [scopes.serverUrl, scopes.shopId, scopes.userId], set: identity })
+    .onConflictDoUpdate({ target: [scopes.shopId, scopes.userId], set: identity })
     .returning();
   return scope;
 }
 
-export function listUserScopes(orm: Orm, serverUrl: string, userId: string): Promise<Scope[]> {
-  return orm
-    .select()
-    .from(scopes)
-    .where(and(eq(scopes.serverUrl, serverUrl), eq(scopes.userId, userId)));
+export function listUserScopes(orm: Orm, userId: string): Promise<Scope[]> {
+  return orm.select().from(scopes).where(eq(scopes.userId, userId));
 }
 
 export async function getPullProgress({ orm, scope }: Transaction): Promise<PullProgress> {

@@ -13,7 +13,7 @@ export type SqliteConnection = {
 
 export type Orm = SqliteRemoteDatabase;
 
-/** The partition of the database that belongs to one user in one shop on one server. */
+/** The partition of the database that belongs to one user in one shop. */
 export type Scope = {
   id: number;
   shopId: string;

@@ -119,7 +119,7 @@ export async function createSessionManager(
     if (!client || !me) return;
     await database.write(async (orm) => {
       await deleteStoredSession(orm);
-      await eraseUserCache(orm, serverUrl, me.id);
+      await eraseUserCache(orm, me.id);
     });
     close();
     store.setState({ serverUrl, status: "signedOut" }, true);

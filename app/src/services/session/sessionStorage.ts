@@ -10,7 +10,7 @@ export async function loadSession(orm: Orm): Promise<StoredSession> {
   const serverUrl = await findSetting<string>(orm, "serverUrl");
   const tokens = await findSetting<Tokens>(orm, "tokens");
   const me = await findSetting<Me>(orm, "me");
-  const scopes = serverUrl && me ? await listUserScopes(orm, serverUrl, me.id) : [];
+  const scopes = me ? await listUserScopes(orm, me.id) : [];
   return { serverUrl, tokens, me, scope: scopes.find(({ shopId }) => shopId === me?.shop?.id) };
 }
 
@@ -23,10 +23,10 @@ export async function storeAccount(
   // Pins the session to its server, in case a later build has another default address.
   await storeSetting(orm, "serverUrl", serverUrl);
   await storeSetting(orm, "me", me);
-  for (const scope of await listUserScopes(orm, serverUrl, me.id)) {
+  for (const scope of await listUserScopes(orm, me.id)) {
     if (scope.shopId !== me.shop?.id) await eraseShopData(createTransaction(orm, scope));
   }
-  return me.shop && openScope(orm, { serverUrl, shopId: me.shop.id, userId: me.id });
+  return me.shop && openScope(orm, { shopId: me.shop.id, userId: me.id });
 }
 
 export async function deleteStoredSession(orm: Orm): Promise<void> {
@@ -34,8 +34,8 @@ export async function deleteStoredSession(orm: Orm): Promise<void> {
   await deleteSetting(orm, "me");
 }
 
-export async function eraseUserCache(orm: Orm, serverUrl: string, userId: string): Promise<void> {
-  for (const scope of await listUserScopes(orm, serverUrl, userId)) {
+export async function eraseUserCache(orm: Orm, userId: string): Promise<void> {
+  for (const scope of await listUserScopes(orm, userId)) {
     await eraseCache(createTransaction(orm, scope));
   }
 }

@@ -13,6 +13,7 @@ import { findRecord, listPartSequences } from "../database/records";
 import type { Transaction } from "../database/types";
 import type { Clock } from "../dependencies";
 import { settleIfEqual } from "./outcomes";
+import { isFrozen } from "./queueOrder";
 
 const OWNED_COLLECTIONS: Collection[] = ["parts", "testBends"];
 /** Other records can refer to a tombstone of these, so the server needs it even if it is new. */
@@ -95,11 +96,6 @@ async function enqueueMutation(
     refusal: null,
     serverErrorCount: 0,
   });
-}
-
-/** The server may have applied a frozen mutation, so it is repeated unchanged until it answers. */
-export function isFrozen(mutation: Mutation): boolean {
-  return mutation.status === "waiting" && mutation.idempotencyKey !== null;
 }
 
 function isCreate({ status, record }: Mutation): boolean {

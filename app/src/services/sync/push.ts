@@ -11,8 +11,8 @@ import {
 } from "../database/mutations";
 import type { RunTransaction } from "../database/scopedDatabase";
 import type { Transaction } from "../database/types";
-import { isFrozen } from "./enqueue";
 import { acknowledgeMutation, holdMutation } from "./outcomes";
+import { findPrerequisite } from "./queueOrder";
 
 const MAX_SERVER_ERROR_COUNT = 3;
 
@@ -55,7 +55,9 @@ async function freezeNextMutation(
   for (;;) {
     const candidate = await findNextWaitingMutation(transaction, skippedPosition);
     if (!candidate) return undefined;
-    const mutation = await findPrerequisite(transaction, candidate);
+    const mutation = await findPrerequisite(candidate, (key) =>
+      listRecordMutations(transaction, key),
+    );
     if (mutation.status === "waiting") {
       const idempotencyKey = mutation.idempotencyKey ?? generateId();
       await updateMutation(transaction, mutation, { idempotencyKey });
@@ -63,20 +65,6 @@ async function freezeNextMutation(
     }
     skippedPosition = candidate.position;
   }
-}
-
-/** Returns the first mutation that must be sent for `mutation` to succeed, which may be itself. */
-export async function findPrerequisite(
-  transaction: Transaction,
-  mutation: Mutation,
-): Promise<Mutation> {
-  const [first] = await listRecordMutations(transaction, mutation);
-  if (first.status !== "waiting" || isFrozen(first) || !isLive(first.record)) return first;
-  for (const reference of listReferences(first.record)) {
-    const dependency = (await listRecordMutations(transaction, reference)).at(0);
-    if (dependency) return findPrerequisite(transaction, dependency);
-  }
-  return first;
 }
 
 async function sendMutation(

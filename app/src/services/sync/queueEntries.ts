@@ -1,10 +1,9 @@
-import { isLive } from "../api/recordRules";
-import type { AnyRecord, Collection, Part, RecordOf } from "../api/records";
+import { findPartKey, isLive } from "../api/recordRules";
+import type { AnyRecord, Collection, Part, RecordKey, RecordOf } from "../api/records";
 import { listMutations, type Mutation } from "../database/mutations";
-import { findRecord, findServerCopy } from "../database/records";
+import { listRows, matchAnyKey } from "../database/records";
 import type { MutationStatus, Refusal, Transaction } from "../database/types";
-import { findPrerequisite } from "./push";
-import { findPartTombstone } from "./resolution";
+import { findPrerequisite } from "./queueOrder";
 
 type EntryOf<Name extends Collection> = {
   collection: Name;
@@ -27,34 +26,53 @@ type EntryOf<Name extends Collection> = {
 
 export type QueueEntry = { [Name in Collection]: EntryOf<Name> }[Collection];
 
-export async function listQueueEntries(transaction: Transaction): Promise<QueueEntry[]> {
-  const mutationsByRecord = new Map<string, Mutation[]>();
-  for (const mutation of await listMutations(transaction)) {
-    const key = `${mutation.collection}/${mutation.id}`;
-    mutationsByRecord.set(key, [...(mutationsByRecord.get(key) ?? []), mutation]);
-  }
-  const entries: QueueEntry[] = [];
-  for (const queued of mutationsByRecord.values())
-    entries.push(await createEntry(transaction, queued));
-  return entries;
+function formatKey({ collection, id }: RecordKey): string {
+  return `${collection}/${id}`;
 }
 
-async function createEntry(transaction: Transaction, queued: Mutation[]): Promise<QueueEntry> {
-  const [first] = queued;
-  const { record } = queued[queued.length - 1];
-  const prerequisite = await findPrerequisite(transaction, first);
-  return {
-    collection: first.collection,
-    id: first.id,
-    operation: getOperation(record),
-    status: first.status,
-    localRecord: record,
-    serverRecord: await findServerCopy(transaction, first),
-    refusal: first.refusal ?? undefined,
-    isBlocked: first.status === "waiting" && prerequisite.status !== "waiting",
-    part: "partId" in record ? await findRecord(transaction, "parts", record.partId) : undefined,
-    isPartDeleted: (await findPartTombstone(transaction, first)) !== undefined,
-  } as QueueEntry;
+/** Runs two statements for a queue of any length, because it is refetched after every write. */
+export async function listQueueEntries(transaction: Transaction): Promise<QueueEntry[]> {
+  const queue = await listMutations(transaction);
+  const partKeys = queue.flatMap(({ collection, record }) => findPartKey(collection, record) ?? []);
+  const rows = await listRows(transaction, matchAnyKey([...queue, ...partKeys]));
+  const serverCopiesByKey = new Map(rows.map((row) => [formatKey(row), row.serverCopy]));
+  const mutationsByKey = new Map<string, Mutation[]>();
+  for (const mutation of queue)
+    mutationsByKey.set(formatKey(mutation), [...listQueued(mutation), mutation]);
+
+  function listQueued(key: RecordKey): Mutation[] {
+    return mutationsByKey.get(formatKey(key)) ?? [];
+  }
+
+  function findServerCopy(key: RecordKey): AnyRecord | undefined {
+    return serverCopiesByKey.get(formatKey(key)) ?? undefined;
+  }
+
+  function findVisibleRecord(key: RecordKey): AnyRecord | undefined {
+    return listQueued(key).at(-1)?.record ?? findServerCopy(key);
+  }
+
+  async function createEntry(queued: Mutation[]): Promise<QueueEntry> {
+    const [first] = queued;
+    const { collection, id, record } = queued[queued.length - 1];
+    const prerequisite = await findPrerequisite(first, listQueued);
+    const partKey = findPartKey(collection, record);
+    const serverPart = partKey && findServerCopy(partKey);
+    return {
+      collection,
+      id,
+      operation: getOperation(record),
+      status: first.status,
+      localRecord: record,
+      serverRecord: findServerCopy(first),
+      refusal: first.refusal ?? undefined,
+      isBlocked: first.status === "waiting" && prerequisite.status !== "waiting",
+      part: partKey && collection === "sequences" ? findVisibleRecord(partKey) : undefined,
+      isPartDeleted: serverPart !== undefined && !isLive(serverPart),
+    } as QueueEntry;
+  }
+
+  return Promise.all([...mutationsByKey.values()].map(createEntry));
 }
 
 function getOperation(record: AnyRecord): QueueEntry["operation"] {

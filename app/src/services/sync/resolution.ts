@@ -1,4 +1,4 @@
-import { isLive } from "../api/recordRules";
+import { findPartKey, isLive } from "../api/recordRules";
 import type { AnyRecord, RecordKey } from "../api/records";
 import { deleteDraft, findDraft } from "../database/drafts";
 import {
@@ -16,17 +16,6 @@ import { deleteSequenceMutations } from "./enqueue";
 /** `copiedPartId` is present when the part was deleted on the server and was saved as a copy. */
 export type Resolution = { copiedPartId?: string };
 
-/** Returns the server's tombstone of the part that `mutation` edits, directly or by a sequence. */
-export async function findPartTombstone(
-  transaction: Transaction,
-  { collection, record }: Mutation,
-): Promise<AnyRecord | undefined> {
-  if (collection !== "parts" && collection !== "sequences") return undefined;
-  const partId = "partId" in record ? record.partId : record.id;
-  const serverPart = await findServerCopy(transaction, { collection: "parts", id: partId });
-  return serverPart && !isLive(serverPart) ? serverPart : undefined;
-}
-
 /** Overwrites only `serverRecord`, which the user has seen. A later version conflicts again. */
 export async function keepLocalRecord(
   transaction: Transaction,
@@ -35,9 +24,10 @@ export async function keepLocalRecord(
 ): Promise<Resolution> {
   const mutation = (await listRecordMutations(transaction, conflict)).at(0);
   if (mutation?.status !== "conflict") return {};
-  const tombstone = await findPartTombstone(transaction, mutation);
-  if (tombstone && isLive(mutation.record)) {
-    return { copiedPartId: await copyDeletedPart(transaction, tombstone, dependencies) };
+  const partKey = findPartKey(mutation.collection, mutation.record);
+  const serverPart = partKey && (await findServerCopy(transaction, partKey));
+  if (serverPart && !isLive(serverPart) && isLive(mutation.record)) {
+    return { copiedPartId: await copyDeletedPart(transaction, serverPart, dependencies) };
   }
   const version = conflict.serverRecord?.version ?? 0;
   // An editor that is still open on the old version must not raise the same conflict again.

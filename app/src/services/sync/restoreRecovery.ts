@@ -1,13 +1,10 @@
 // A full load compares the cache with the server, which may have been restored from a backup.
 // Whatever the server has lost becomes a conflict, so that the user can send it again.
-import { and, eq } from "drizzle-orm";
 import { hasSameContent } from "../api/recordRules";
 import type { AnyRecord, Collection, RecordKey } from "../api/records";
-import { matchAny } from "../database/conditions";
 import { appendMutation, deleteRecordMutations } from "../database/mutations";
 import { deleteOwnVersions, pruneOwnVersions } from "../database/ownVersions";
-import { clearServerCopy, findRecord, listStaleRows } from "../database/records";
-import { records } from "../database/schema";
+import { clearServerCopy, findRecord, listStaleRows, matchAnyKey } from "../database/records";
 import type { Transaction } from "../database/types";
 
 /** Call it before `loadedRecords` replace the cached copies. */
@@ -17,11 +14,8 @@ export async function offerRevertedRecords(
   loadedRecords: AnyRecord[],
 ): Promise<void> {
   const loadedById = new Map(loadedRecords.map((record) => [record.id, record]));
-  const isLoaded = and(
-    eq(records.collection, collection),
-    matchAny(records.id, [...loadedById.keys()]),
-  );
-  for (const row of await listStaleRows(transaction, isLoaded)) {
+  const keys = loadedRecords.map(({ id }) => ({ collection, id }));
+  for (const row of await listStaleRows(transaction, matchAnyKey(keys))) {
     const loaded = loadedById.get(row.id);
     if (row.serverCopy && loaded && isReverted(row.serverCopy, loaded))
       await offerRecord(transaction, row);

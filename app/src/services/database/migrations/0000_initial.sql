@@ -67,14 +67,13 @@ CREATE TABLE `records` (
 CREATE INDEX `records_part` ON `records` (`scope_id`,`collection`,`part_id`);--> statement-breakpoint
 CREATE TABLE `scopes` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
-	`server_url` text NOT NULL,
 	`shop_id` text NOT NULL,
 	`user_id` text NOT NULL,
 	`cursor` text,
 	`is_loaded` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `scopes_identity` ON `scopes` (`server_url`,`shop_id`,`user_id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `scopes_identity` ON `scopes` (`shop_id`,`user_id`);--> statement-breakpoint
 CREATE TABLE `settings` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL
