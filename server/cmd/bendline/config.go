@@ -36,6 +36,9 @@ type originList []string
 
 func (l *originList) UnmarshalText(text []byte) error {
 	for _, origin := range splitList(text) {
+		if origin != "*" && !strings.Contains(origin, "://") {
+			return fmt.Errorf("ALLOWED_ORIGINS entry must be * or an origin such as https://example.com, got %q", origin)
+		}
 		*l = append(*l, strings.TrimSuffix(origin, "/"))
 	}
 	return nil
@@ -51,7 +54,7 @@ func (l *networkList) UnmarshalText(text []byte) error {
 		}
 		prefix, err := netip.ParsePrefix(entry)
 		if err != nil {
-			return fmt.Errorf("entry must be an IP address or a CIDR prefix, got %q", entry)
+			return fmt.Errorf("TRUSTED_PROXIES entry must be an IP address or a CIDR prefix, got %q", entry)
 		}
 		*l = append(*l, prefix)
 	}

@@ -37,7 +37,13 @@ func newRequestsCommand() *cobra.Command {
 	}
 	rejectCommand.Flags().StringVar(&reason, "reason", "", "the explanation that the applicant sees (required)")
 
-	command := &cobra.Command{Use: "requests", Short: "Decide the requests for new shops"}
+	command := &cobra.Command{
+		Use:   "requests",
+		Short: "Decide the requests for new shops",
+		// Without these two, cobra answers a mistyped subcommand with exit code 0.
+		Args: cobra.NoArgs,
+		RunE: func(command *cobra.Command, _ []string) error { return command.Help() },
+	}
 	command.AddCommand(listCommand, approveCommand, rejectCommand)
 	return command
 }

@@ -67,7 +67,9 @@ func (s *Server) authorizeRequest(next http.Handler) http.Handler {
 }
 
 // authorizeToken returns the token's account, as the database has it now, if it has requiredLevel.
-func (s *Server) authorizeToken(ctx context.Context, accessToken string, requiredLevel accessLevel) (store.Caller, error) {
+func (s *Server) authorizeToken(
+	ctx context.Context, accessToken string, requiredLevel accessLevel,
+) (store.Caller, error) {
 	claims, err := s.tokenSigner.VerifyAccessToken(accessToken, s.now())
 	if err != nil {
 		return store.Caller{}, err

@@ -31,7 +31,8 @@ func (r changesResponse) VisitListChangesResponse(writer http.ResponseWriter) er
 func (s *Server) ListChanges(
 	ctx context.Context, request api.ListChangesRequestObject,
 ) (api.ListChangesResponseObject, error) {
-	page, err := s.store.ListChanges(ctx, getCaller(ctx).ShopID, getValueOrZero(request.Params.Cursor), *request.Params.Limit)
+	cursor := getValueOrZero(request.Params.Cursor)
+	page, err := s.store.ListChanges(ctx, getCaller(ctx).ShopID, cursor, *request.Params.Limit)
 	return changesResponse{
 		Cursor:    page.Cursor,
 		HasMore:   page.HasMore,

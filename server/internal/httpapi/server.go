@@ -3,7 +3,6 @@
 package httpapi
 
 import (
-	"context"
 	"log/slog"
 	"net/http"
 	"net/netip"
@@ -90,9 +89,4 @@ func (s *Server) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 func (s *Server) CloseEventStreams() {
 	close(s.shutdown)
 	s.eventStreams.Wait()
-}
-
-func (s *Server) GetHealth(ctx context.Context, _ api.GetHealthRequestObject) (api.GetHealthResponseObject, error) {
-	health := api.Health{Service: api.HealthServiceBendline, Status: api.HealthStatusOk}
-	return api.GetHealth200JSONResponse(health), s.store.Ping(ctx)
 }

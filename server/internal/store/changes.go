@@ -46,7 +46,7 @@ func (s *Store) ListChanges(ctx context.Context, shopID uuid.UUID, cursor string
 		}
 		documents := map[record.Collection][]record.Document{}
 		for _, row := range rows {
-			documents[row.Collection] = append(documents[row.Collection], convertRecord(db.Record(row)))
+			documents[row.Collection] = append(documents[row.Collection], convertRecord(row))
 			changeVersion = row.ChangeVersion
 		}
 		return ChangePage{

@@ -86,7 +86,8 @@ func getWritableRecord(ctx context.Context, queries *db.Queries, mutation Mutati
 			"record %s has another owner, so role must be setup or admin, got %s", current.ID, caller.Role)
 	}
 	if current.Version != mutation.ExpectedVersion {
-		return db.Record{}, newVersionConflict(current, "version must be %d, got %d", current.Version, mutation.ExpectedVersion)
+		return db.Record{}, newVersionConflict(current, "version must be %d, got %d",
+			current.Version, mutation.ExpectedVersion)
 	}
 	if current.DeletedAt != nil && !current.Collection.IsRestorable() {
 		return db.Record{}, newVersionConflict(current, "record %s is deleted", current.ID)
