@@ -1,0 +1,25 @@
+export const numberField = {
+  errors: {
+    notANumber: "That isn't a number.",
+    incomplete: "Finish typing the number.",
+    repeatedDecimalSign: "There is more than one decimal sign.",
+    zeroDenominator: "A fraction can't be over zero.",
+    improperFraction: "That fraction is 1 or more. Put a space after the whole number: 8 3/4.",
+    fractionNeedsInches: 'Fractions are for inches. Add " or choose inch in Settings.',
+    unknownUnit: "“{{unit}}” isn't a unit for this field.",
+    ambiguousComma: "Do you mean {{wholeText}} or {{decimalText}}? Type it that way.",
+  },
+  keypad: {
+    title: "Keypad",
+    backspace: "Backspace",
+    clear: "Clear",
+    decimalSign: "Decimal sign",
+    hide: "Hide keypad",
+    nextField: "Next field",
+    sign: "Change sign",
+    slash: "Fraction bar",
+    space: "Space",
+    eighths: "Eighths",
+    sixteenths: "Sixteenths",
+  },
+} as const;

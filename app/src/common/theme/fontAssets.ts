@@ -1,0 +1,13 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import type { FontSource } from "expo-font";
+import { FONT_FAMILIES } from "./typography";
+
+export const FONT_ASSETS: Record<string, FontSource> = {
+  [FONT_FAMILIES.regular]: Inter_400Regular,
+  [FONT_FAMILIES.semiBold]: Inter_600SemiBold,
+  [FONT_FAMILIES.bold]: Inter_700Bold,
+  ...MaterialCommunityIcons.font,
+};

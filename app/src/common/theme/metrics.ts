@@ -1,0 +1,8 @@
+export const CARD_RADIUS = 16;
+export const CARD_BORDER_WIDTH = 2;
+export const FIELD_RADIUS = 12;
+export const CONTROL_HEIGHT = 56;
+export const MIN_TOUCH_SIZE = 48;
+export const MAX_FONT_SCALE = 1.3;
+export const TRANSITION_MS = 200;
+export const SPINNER_DELAY_MS = 400;
