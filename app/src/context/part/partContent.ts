@@ -1,0 +1,64 @@
+import type { Flange, Part } from "../../services/api/records";
+import type { Draft } from "../../services/database/types";
+import type { StoredPart } from "../../services/shop/partService";
+
+/** A number field's value: null while it is empty, NaN while its text is no number. */
+type FieldValue = number | null;
+
+export type FlangeContent = Pick<
+  Flange,
+  "critical" | "direction" | "startReference" | "endReference"
+> & {
+  lengthMm: FieldValue;
+  /** Absent on the last flange. */
+  bendAngleDeg?: FieldValue;
+};
+
+/** A part as it is being edited. Any value may be missing or out of range. */
+export type PartContent = {
+  name: string;
+  /** The vertices, with +y up, at any scale. The first segment orients every drawing. */
+  sketch: Part["sketch"];
+  materialId?: string;
+  thicknessMm: FieldValue;
+  insideRadiusOverrideMm: FieldValue;
+  bendLengthMm: FieldValue;
+  blankLengthMm: FieldValue;
+  flanges: FlangeContent[];
+  /** The version of the record that the values came from. Absent for a new part. */
+  version?: number;
+};
+
+export type DraftContent = Omit<PartContent, keyof Draft>;
+
+function toFlangeContent({ index, adjustedLengthMm, ...content }: Flange): FlangeContent {
+  return content;
+}
+
+export function toPartContent(
+  { part, draft }: StoredPart<DraftContent>,
+  defaultName: string,
+): PartContent {
+  if (draft) {
+    const { id, editedAt, content, thicknessMm = null, ...summary } = draft;
+    return { ...content, ...summary, thicknessMm };
+  }
+  return {
+    name: part?.name ?? defaultName,
+    sketch: part?.sketch ?? [],
+    materialId: part?.materialId,
+    thicknessMm: part?.thicknessMm ?? null,
+    insideRadiusOverrideMm: part?.insideRadiusOverrideMm ?? null,
+    bendLengthMm: part?.bendLengthMm ?? null,
+    blankLengthMm: part?.blankLengthMm ?? null,
+    flanges: part?.flanges.map(toFlangeContent) ?? [],
+    version: part?.version,
+  };
+}
+
+export function toDraft(
+  id: string,
+  { version, name, sketch, materialId, thicknessMm, ...content }: PartContent,
+): Omit<Draft<DraftContent>, "editedAt"> {
+  return { id, version, name, sketch, materialId, thicknessMm: thicknessMm || undefined, content };
+}
