@@ -1,6 +1,7 @@
 import {
   findOutlineCrossing,
   findToolOrientation,
+  measureOutline,
   type Point,
   type ToolOrientation,
 } from "@bendline/bending";
@@ -39,7 +40,9 @@ function recognizeTool(points: Point[], declaredUnit?: DrawingUnit): ToolOutline
   const outline = unit && points.length <= MAX_TRACED_POINT_COUNT && scaleOutline(points, unit);
   if (!outline || outline.length < MIN_TOOL_POINT_COUNT) return undefined;
   const orientation = findToolOrientation(outline);
-  if (!orientation || findOutlineCrossing(outline)) return undefined;
+  if (!orientation) return undefined;
+  const [{ profilePolygon }] = measureOutline(outline, orientation);
+  if (findOutlineCrossing(profilePolygon)) return undefined;
   return { points, unit, isUnitInferred: unit !== declaredUnit, orientation };
 }
 

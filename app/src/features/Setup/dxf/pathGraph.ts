@@ -17,33 +17,40 @@ export type HalfEdge = {
 /** No outline has this many lines at one point, and the duplicate check is quadratic in them. */
 const MAX_EXIT_COUNT = 64;
 const MAX_JUNCTION_TEST_COUNT = 2_000_000;
-const GRID_HASH_MULTIPLIER = 2 ** 26;
+/** The side of a cell of the spatial hash, in tolerances. Most points then need one lookup. */
+const CELL_TOLERANCE_COUNT = 8;
+const GRID_HASH_MULTIPLIER = 32_749;
 
 export function calculateDistance(a: Point, b: Point): number {
   return Math.hypot(a.x - b.x, a.y - b.y);
 }
 
-/** Returns a function that gives points within `tolerance` of each other the same node. */
+/** Returns a function that maps a point to the oldest node within `tolerance`, or to a new one. */
 function createNodeResolver(nodes: GraphNode[], tolerance: number): (point: Point) => GraphNode {
-  const grid = new Map<number, GraphNode[]>();
-  const getCellKey = (x: number, y: number): number =>
-    Math.floor(x / (2 * tolerance)) * GRID_HASH_MULTIPLIER + Math.floor(y / (2 * tolerance));
+  const nodeIndicesByCell = new Map<number, number[]>();
+  const toCell = (coordinate: number): number =>
+    Math.floor(coordinate / (CELL_TOLERANCE_COUNT * tolerance));
+  const getCellsInReach = (coordinate: number): number[] => {
+    const first = toCell(coordinate - tolerance);
+    return first === toCell(coordinate + tolerance) ? [first] : [first, first + 1];
+  };
 
   return (point) => {
-    // These offsets reach every cell that is within `tolerance` of the point.
-    for (const offsetX of [-tolerance, tolerance]) {
-      for (const offsetY of [-tolerance, tolerance]) {
-        const match = grid
-          .get(getCellKey(point.x + offsetX, point.y + offsetY))
-          ?.find((node) => calculateDistance(node.point, point) <= tolerance);
-        if (match) return match;
+    let matchIndex = nodes.length;
+    for (const column of getCellsInReach(point.x)) {
+      for (const row of getCellsInReach(point.y)) {
+        for (const index of nodeIndicesByCell.get(column * GRID_HASH_MULTIPLIER + row) ?? []) {
+          if (index < matchIndex && calculateDistance(nodes[index].point, point) <= tolerance)
+            matchIndex = index;
+        }
       }
     }
-    const node = { point, exits: [] };
-    const key = getCellKey(point.x, point.y);
-    grid.set(key, [...(grid.get(key) ?? []), node]);
-    nodes.push(node);
-    return node;
+    if (matchIndex === nodes.length) {
+      const key = toCell(point.x) * GRID_HASH_MULTIPLIER + toCell(point.y);
+      nodeIndicesByCell.set(key, [...(nodeIndicesByCell.get(key) ?? []), matchIndex]);
+      nodes.push({ point, exits: [] });
+    }
+    return nodes[matchIndex];
   };
 }
 
@@ -68,11 +75,6 @@ function getMiddlePoint(path: Point[]): Point {
 export function buildPathGraph(paths: Point[][], tolerance: number): GraphNode[] {
   const nodes: GraphNode[] = [];
   const resolveNode = createNodeResolver(nodes, tolerance);
-  // Creating all nodes first makes equal points resolve equally where two nodes are in reach.
-  for (const path of paths) {
-    resolveNode(path[0]);
-    resolveNode(path[path.length - 1]);
-  }
   for (const path of paths) {
     const from = resolveNode(path[0]);
     const to = resolveNode(path[path.length - 1]);
