@@ -108,6 +108,6 @@ export type PlanIssue =
 
 export type Issue = StepIssue | PlanIssue;
 
-export function isError(issue: Issue): boolean {
+export function isError(issue: Pick<Issue, "severity">): boolean {
   return issue.severity === "error";
 }

@@ -1,5 +1,5 @@
 import { calculateBoxReach, getBoxBounds, type Box } from "../geometry/boxes";
-import { splitInterval, sweepBox, type MotionInterval } from "../geometry/motion";
+import { splitInterval, sweepBox, transformBox, type MotionInterval } from "../geometry/motion";
 import { doBoundsOverlap } from "../geometry/points";
 import type { Bounds, Point } from "../records";
 import type { Body, Edge } from "./bodies";
@@ -67,7 +67,13 @@ function doesBoxCrossEdge(box: Box, edge: Edge): boolean {
 export function findCrossedEdge(box: Box, body: Body): Edge | undefined {
   const bounds = getBoxBounds(box);
   if (!doBoundsOverlap(bounds, body.bounds)) return undefined;
-  return body.edges.find((edge) => doBoundsOverlap(bounds, edge) && doesBoxCrossEdge(box, edge));
+  const { minX, minY, maxX, maxY } = bounds;
+  for (let index = 0; index < body.edges.length; index++) {
+    const edge = body.edges[index];
+    if (edge.maxX < minX || edge.maxY < minY || edge.minY > maxY || edge.minX > maxX) continue;
+    if (doesBoxCrossEdge(box, edge)) return edge;
+  }
+  return undefined;
 }
 
 function searchInterval(
@@ -97,9 +103,6 @@ function searchInterval(
     } else if (lastCode & getSeparationCode(first, edge, marginMm, startMarginMm, endMarginMm)) {
       continue;
     }
-    if (interval.start.rotationRad === 0 && doesBoxCrossEdge(first, edge)) {
-      return { rotationRad: 0, box: first, edge };
-    }
     unseparatedEdges.push(edge);
   }
   if (unseparatedEdges.length === 0 || isShortest) return null;
@@ -122,6 +125,9 @@ export function findSweptOverlap(
   interval: MotionInterval,
   resolutionRad: number,
 ): Overlap | null {
+  const loadedBox = transformBox(box, interval.start);
+  const edge = findCrossedEdge(loadedBox, body);
+  if (edge) return { rotationRad: 0, box: loadedBox, edge };
   return searchInterval(box, body.edges, body.bounds, interval, resolutionRad);
 }
 

@@ -8,10 +8,10 @@ export type Pose = { rotationRad: number; cosine: number; sine: number; x: numbe
 export type Motion = {
   getPose: (rotationRad: number) => Pose;
   /**
-   * Up to `rotationRad`, the path of a point at distance d from the origin has a second derivative
+   * Between two poses, the path of a point at distance d from the origin has a second derivative
    * of at most d plus this value, under the motion and under its inverse.
    */
-  getAccelerationBound: (rotationRad: number) => number;
+  getAccelerationBound: (start: Pose, end: Pose) => number;
 };
 
 /** A node of the lazily built bisection tree of a motion. */
@@ -27,7 +27,7 @@ export type MotionInterval = {
 
 function createInterval(motion: Motion, start: Pose, end: Pose): MotionInterval {
   const marginRatio = (end.rotationRad - start.rotationRad) ** 2 / 8;
-  const marginMm = marginRatio * motion.getAccelerationBound(end.rotationRad);
+  const marginMm = marginRatio * motion.getAccelerationBound(start, end);
   return { motion, start, end, marginMm, marginRatio, halves: null };
 }
 

@@ -2,7 +2,7 @@ import { findGauging } from "../backgauge/gauging";
 import { isError } from "../issues";
 import type { GaugeSide, StepParameters } from "../plan";
 import { findBendIssues, findSupportIssue } from "../step/bendIssues";
-import { getOppositeSide, getSideBits, type BendMask } from "../step/bendMasks";
+import { getOppositeSide, getSideBits, hasBend, type BendMask } from "../step/bendMasks";
 import { createSideTree, getSide } from "../step/sides";
 import { createBendContext, type BendContext, type SequenceContext } from "../step/stepContext";
 import type { ToolSetup } from "../step/toolSetup";
@@ -115,6 +115,18 @@ export function checkStep(
   const bend = candidate.bends[bendIndex];
   if (checkSide(bend, formedMask, getOppositeSide(gaugeSide), "front") === BLOCKED) return BLOCKED;
   return checkSide(bend, formedMask, gaugeSide, "rear");
+}
+
+export function isStepValid(
+  candidate: Candidate,
+  formedMask: BendMask,
+  bendIndex: number,
+  gaugeSide: GaugeSide,
+): boolean {
+  return (
+    !hasBend(candidate.errorMask, bendIndex) &&
+    checkStep(candidate, formedMask, bendIndex, gaugeSide) !== BLOCKED
+  );
 }
 
 export function createStepParameters(

@@ -1,8 +1,8 @@
 import type { GaugeSide, StepParameters } from "../plan";
-import { getFormedMask, hasBend } from "../step/bendMasks";
+import { getFormedMask } from "../step/bendMasks";
 import { countStepErrors } from "../step/evaluateStep";
 import { createStepContext, type SequenceContext } from "../step/stepContext";
-import { BLOCKED, checkStep, createStepParameters, type Candidate } from "./candidates";
+import { createStepParameters, isStepValid, type Candidate } from "./candidates";
 
 type StepOption = { candidate: Candidate; bendIndex: number; gaugeSide: GaugeSide };
 
@@ -17,10 +17,8 @@ function selectOption(
   options: readonly StepOption[],
 ): StepOption {
   const formedMask = getFormedMask(steps, steps.length);
-  const validOption = options.find(
-    ({ candidate, bendIndex, gaugeSide }) =>
-      !hasBend(candidate.errorMask, bendIndex) &&
-      checkStep(candidate, formedMask, bendIndex, gaugeSide) !== BLOCKED,
+  const validOption = options.find(({ candidate, bendIndex, gaugeSide }) =>
+    isStepValid(candidate, formedMask, bendIndex, gaugeSide),
   );
   if (validOption) return validOption;
 

@@ -1,5 +1,4 @@
 import { getToolOutline } from "../collision/bodies";
-import { memoize } from "../memoize";
 import { resolvePart } from "../part/profile";
 import { listCandidateOpenings, listOwnedPunches } from "../part/toolSelection";
 import type { Plan, StepParameters } from "../plan";
@@ -11,6 +10,7 @@ import { createToolSetupFactory } from "../step/toolSetup";
 import { generateCandidates, type Candidate } from "./candidates";
 import { createCostModel } from "./cost";
 import { generateFallbackSteps } from "./fallback";
+import { checkFeasibility } from "./feasibility";
 import { createLowerBounds } from "./lowerBounds";
 import { searchSteps } from "./search";
 
@@ -48,10 +48,11 @@ function* findSteps(input: PlanInput): Task<StepParameters[]> {
 
   const openingsMm = listCandidateOpenings(tools, part.thicknessMm);
   const createSetup = createToolSetupFactory(input);
-  const getBounds = memoize((mask: BendMask) => createLowerBounds(createCostModel(part), mask));
+  // One stage for each opening, and one for the optimal search.
+  const stageCount = openingsMm.length + 1;
   let preferred: { sequence: SequenceContext; candidates: Candidate[] } | null = null;
   for (const [index, openingMm] of openingsMm.entries()) {
-    const progress = index / openingsMm.length;
+    const progress = index / stageCount;
     const resolved = resolvePart(
       input,
       part.flanges.slice(1).map(() => openingMm),
@@ -62,13 +63,13 @@ function* findSteps(input: PlanInput): Task<StepParameters[]> {
     const hasImpossibleBend = intersectMasks(candidates.map(({ errorMask }) => errorMask)) !== 0;
     if (hasImpossibleBend || findBlankIssue(sequence.adjustment)) continue;
 
-    const bounds = getBounds(intersectMasks(candidates.map(({ issueMask }) => issueMask)));
-    const steps = yield* scaleProgress(
-      searchSteps(candidates, bounds),
-      progress,
-      1 / openingsMm.length,
-    );
-    if (steps) return steps;
+    const feasibility = checkFeasibility(candidates, part.flanges.length - 1);
+    if (yield* scaleProgress(feasibility, progress, 1 / stageCount)) {
+      const warningMask = intersectMasks(candidates.map(({ issueMask }) => issueMask));
+      const search = searchSteps(candidates, createLowerBounds(createCostModel(part), warningMask));
+      const start = progress + 1 / stageCount;
+      return yield* scaleProgress(search, start, 1 - start);
+    }
   }
   if (!preferred) return [];
   return yield* collectItems(generateFallbackSteps(preferred.sequence, preferred.candidates), 1);

@@ -196,12 +196,12 @@ function createSearch(allCandidates: readonly Candidate[], bounds: LowerBounds):
 /**
  * A* backward from the finished part, where most collisions are, over the sets of formed bends.
  * A step's geometry is checked only when it leaves the queue. Yields the fraction of the sets
- * visited, and returns the cheapest valid sequence, or null when there is none.
+ * visited, and returns the cheapest valid sequence. One must exist.
  */
 export function* searchSteps(
   candidates: readonly Candidate[],
   bounds: LowerBounds,
-): Generator<number, StepParameters[] | null> {
+): Generator<number, StepParameters[]> {
   const search = createSearch(candidates, bounds);
   const visitedMasks = new Set<BendMask>();
   for (let node = popItem(search.queue); node; node = popItem(search.queue)) {
@@ -216,5 +216,5 @@ export function* searchSteps(
     visitedMasks.add(node.formedMask);
     yield visitedMasks.size / (bounds.model.allBendsMask + 1);
   }
-  return null;
+  throw new RangeError("candidates must have a valid sequence, as checkFeasibility reports");
 }

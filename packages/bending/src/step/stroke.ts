@@ -1,4 +1,9 @@
-import { createMotionInterval, type MotionInterval, type Pose } from "../geometry/motion";
+import {
+  createMotionInterval,
+  type Motion,
+  type MotionInterval,
+  type Pose,
+} from "../geometry/motion";
 import { toBendAngle } from "../part/formulas";
 import type { Profile } from "../part/profile";
 import type { Die, Tool } from "../records";
@@ -83,24 +88,35 @@ export function getSidePose(stroke: Stroke, rotationRad: number, tipY: number): 
   };
 }
 
+/** The part of `Motion.getAccelerationBound` that the descent of the arc's centre causes. */
+function calculateDescentBound(
+  { outsideRadiusMm, shoulder }: Stroke,
+  start: Pose,
+  end: Pose,
+): number {
+  const radiusSumMm = outsideRadiusMm + shoulder.radiusMm;
+  const maxSpeedMm = (shoulder.xMm - radiusSumMm * start.sine) / end.cosine ** 2;
+  const maxAccelerationMm = Math.max(radiusSumMm, 2 * maxSpeedMm * end.sine) / end.cosine;
+  const maxDescentMm = (shoulder.xMm * end.sine) / end.cosine;
+  return maxDescentMm + 2 * maxSpeedMm + maxAccelerationMm;
+}
+
 /** The motion of a side over the whole stroke, in the frame of the punch or of the die. */
 export function createSideMotion(stroke: Stroke, frame: Tool["kind"]): MotionInterval {
-  const { outsideRadiusMm, shoulder } = stroke;
-  const dieScaleMm = Math.max(shoulder.xMm, outsideRadiusMm + shoulder.radiusMm);
-  const isPunchFrame = frame === "punch";
-  return createMotionInterval(
-    {
-      getPose: (rotationRad) =>
-        getSidePose(
-          stroke,
-          rotationRad,
-          isPunchFrame ? 0 : calculatePunchTipY(stroke, rotationRad),
-        ),
-      // The pivot's offset and the draw-in contribute under 5 outside radii. The second derivative
-      // of the punch's descent adds at most 2·dieScaleMm/cos³.
-      getAccelerationBound: (rotationRad) =>
-        isPunchFrame ? 5 * outsideRadiusMm : (7 * dieScaleMm) / Math.cos(rotationRad) ** 3,
-    },
-    toSideRotation(stroke.endAngleDeg),
-  );
+  const endRotationRad = toSideRotation(stroke.endAngleDeg);
+  // The side turns about the arc's centre, which is off the origin, and is drawn in as it turns.
+  const pivotBoundMm = stroke.outsideRadiusMm + (2 + endRotationRad) * stroke.neutralRadiusMm;
+  const motion: Motion =
+    frame === "punch"
+      ? {
+          getPose: (rotationRad) => getSidePose(stroke, rotationRad, 0),
+          getAccelerationBound: () => pivotBoundMm,
+        }
+      : {
+          getPose: (rotationRad) =>
+            getSidePose(stroke, rotationRad, calculatePunchTipY(stroke, rotationRad)),
+          getAccelerationBound: (start, end) =>
+            pivotBoundMm + calculateDescentBound(stroke, start, end),
+        };
+  return createMotionInterval(motion, endRotationRad);
 }

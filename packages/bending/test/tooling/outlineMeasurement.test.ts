@@ -144,7 +144,12 @@ describe("findSeatingFaces", () => {
         18,
       ),
     );
-    const [punch] = measurePoints([...parsePoints("-6,6 0,0 6,6"), ...rearRadius, ...frontRadius]);
+    const outline = normalizeOutline([
+      ...parsePoints("-6,6 0,0 6,6"),
+      ...rearRadius,
+      ...frontRadius,
+    ]);
+    const [punch] = measureOutline(outline, { kind: "punch", rotationDeg: 0 });
 
     expect(getSeatHeights(punch)).toEqual([100]);
   });
