@@ -10,7 +10,12 @@ import (
 
 // Reference is a field that names another record of the same shop.
 type Reference struct {
-	Field      string
+	Field  string
+	Target Target
+}
+
+// Target is the record that a reference must resolve to.
+type Target struct {
 	Collection Collection
 	ID         uuid.UUID
 	// ToolKind is the kind that a referenced tool must have. It is empty for other collections.
@@ -21,11 +26,11 @@ type Reference struct {
 func ListReferences(value any) []Reference {
 	switch value := value.(type) {
 	case api.Part:
-		return []Reference{{Field: "materialId", Collection: Materials, ID: value.MaterialID}}
+		return []Reference{{"materialId", Target{Collection: Materials, ID: value.MaterialID}}}
 	case api.Sequence:
 		references := []Reference{
-			{Field: "partId", Collection: Parts, ID: value.PartID},
-			{Field: "machineId", Collection: Machines, ID: value.MachineID},
+			{"partId", Target{Collection: Parts, ID: value.PartID}},
+			{"machineId", Target{Collection: Machines, ID: value.MachineID}},
 		}
 		for index, step := range value.Steps {
 			fieldPrefix := fmt.Sprintf("steps.%d.", index)
@@ -34,8 +39,8 @@ func ListReferences(value any) []Reference {
 		return references
 	case api.TestBend:
 		return append([]Reference{
-			{Field: "machineId", Collection: Machines, ID: value.MachineID},
-			{Field: "materialId", Collection: Materials, ID: value.MaterialID},
+			{"machineId", Target{Collection: Machines, ID: value.MachineID}},
+			{"materialId", Target{Collection: Materials, ID: value.MaterialID}},
 		}, listToolReferences("", value.PunchID, value.DieID)...)
 	default:
 		return nil
@@ -44,7 +49,7 @@ func ListReferences(value any) []Reference {
 
 func listToolReferences(fieldPrefix string, punchID, dieID uuid.UUID) []Reference {
 	return []Reference{
-		{Field: fieldPrefix + "punchId", Collection: Tools, ID: punchID, ToolKind: api.ToolKindPunch},
-		{Field: fieldPrefix + "dieId", Collection: Tools, ID: dieID, ToolKind: api.ToolKindDie},
+		{fieldPrefix + "punchId", Target{Collection: Tools, ID: punchID, ToolKind: api.ToolKindPunch}},
+		{fieldPrefix + "dieId", Target{Collection: Tools, ID: dieID, ToolKind: api.ToolKindDie}},
 	}
 }

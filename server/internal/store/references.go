@@ -2,7 +2,6 @@ package store
 
 import (
 	"context"
-	"slices"
 
 	"github.com/google/uuid"
 
@@ -12,32 +11,33 @@ import (
 	"bendline/server/internal/store/db"
 )
 
-// checkReferences fails on the first reference that names no usable record of the shop.
+// checkReferences fails on the first reference that names no usable record of the shop. It reads
+// each target by primary key: for a list of IDs, PostgreSQL can choose to scan the whole shop.
 func checkReferences(ctx context.Context, queries *db.Queries, shopID uuid.UUID, references []record.Reference) error {
-	if len(references) == 0 {
-		return nil
-	}
-	ids := make([]uuid.UUID, len(references))
-	for index, reference := range references {
-		ids[index] = reference.ID
-	}
-	rows, err := queries.ListReferencedRecords(ctx, shopID, ids)
-	if err != nil {
-		return err
-	}
+	checkedTargets := map[record.Target]bool{}
 	for _, reference := range references {
-		rowIndex := slices.IndexFunc(rows, func(row db.ListReferencedRecordsRow) bool {
-			isUsable := row.DeletedAt == nil || row.Collection.IsUsableWhenDeleted()
-			return isUsable && row.Collection == reference.Collection && row.ID == reference.ID
-		})
-		if rowIndex < 0 {
-			return problem.New(api.ProblemCodeReferenceNotFound, "%s %s does not exist in %s",
-				reference.Field, reference.ID, reference.Collection).WithField(reference.Field)
+		if checkedTargets[reference.Target] {
+			continue
 		}
-		if toolKind := api.ToolKind(rows[rowIndex].ToolKind); toolKind != reference.ToolKind {
-			return problem.NewValidation(reference.Field, "%s must name a %s, got a %s",
-				reference.Field, reference.ToolKind, toolKind)
+		if err := checkReference(ctx, queries, shopID, reference); err != nil {
+			return err
 		}
+		checkedTargets[reference.Target] = true
 	}
 	return nil
+}
+
+func checkReference(ctx context.Context, queries *db.Queries, shopID uuid.UUID, reference record.Reference) error {
+	field, target := reference.Field, reference.Target
+	row, err := queries.GetReferencedRecord(ctx, db.GetReferencedRecordParams{
+		ShopID: shopID, Collection: target.Collection, ID: target.ID,
+	})
+	if isNoRows(err) || (row.DeletedAt != nil && !target.Collection.IsUsableWhenDeleted()) {
+		return problem.New(api.ProblemCodeReferenceNotFound, "%s %s does not exist in %s",
+			field, target.ID, target.Collection).WithField(field)
+	}
+	if err == nil && api.ToolKind(row.ToolKind) != target.ToolKind {
+		return problem.NewValidation(field, "%s must name a %s, got a %s", field, target.ToolKind, row.ToolKind)
+	}
+	return err
 }

@@ -19,12 +19,9 @@ FROM (
 WHERE cumulative_bytes <= @byte_limit::bigint
 ORDER BY change_version;
 
--- name: ListReferencedRecords :many
-SELECT collection, id, deleted_at, coalesce(fields ->> 'kind', '')::text AS tool_kind
-FROM records
-WHERE shop_id = @shop_id
-    AND collection IN ('parts', 'machines', 'tools', 'materials')
-    AND id = ANY(@ids::uuid[]);
+-- name: GetReferencedRecord :one
+SELECT deleted_at, coalesce(fields ->> 'kind', '')::text AS tool_kind FROM records
+WHERE shop_id = @shop_id AND collection = @collection AND id = @id;
 
 -- name: UpsertRecord :one
 INSERT INTO records (shop_id, collection, id, version, change_version, owner_id, fields, updated_at)
