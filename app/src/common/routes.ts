@@ -13,8 +13,8 @@ export type RootStackParamList = {
   RequestAccount: undefined;
   RequestStatus: undefined;
   Parts: undefined;
-  /** An unknown `partId` starts a new part. */
-  Part: { partId: string };
+  /** An unknown `partId` starts a new part. `screen` and `params` open it on its Run. */
+  Part: { partId: string; screen?: "Run"; params?: PartStackParamList["Run"] };
   Setup: { tab?: SetupTab } | undefined;
   Members: undefined;
   Settings: undefined;
@@ -22,7 +22,10 @@ export type RootStackParamList = {
   Sync: { recordId?: string } | undefined;
 };
 
-export type PartStackParamList = Record<PartStep | "Run", undefined>;
+export type PartStackParamList = Record<PartStep, undefined> & {
+  /** Without `shouldResume`, Run starts by confirming the blank. */
+  Run: { shouldResume: boolean } | undefined;
+};
 
 export type PartRoute = keyof PartStackParamList;
 

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useStore } from "zustand";
+
 import { COLLECTIONS } from "../services/api/recordRules";
 import type { QueueEntry } from "../services/sync/queueEntries";
 import type { SyncState } from "../services/sync/syncEngine";
@@ -13,4 +14,12 @@ export function useSyncState<Field extends keyof SyncState>(field: Field): SyncS
 /** Returns the unsent edits. The actions on them are on `useShop().sync`. */
 export function useQueue(): UseQueryResult<QueueEntry[]> {
   return useShopQuery(["queue"], COLLECTIONS, (shop) => shop.sync.listQueue());
+}
+
+/** False while an unsent edit is about to be sent, when a "waiting" badge would only flash. */
+export function useIsSyncDelayed(): boolean {
+  return useStore(
+    useShop().sync.store,
+    (state) => !state.isOnline || state.errorCode !== undefined,
+  );
 }

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
+
 import { Button } from "../common/components/Button";
 import { HeaderBar } from "../common/components/HeaderBar";
 import { IconButton } from "../common/components/IconButton";
@@ -9,8 +10,7 @@ import { NameDialog } from "../common/components/NameDialog";
 import { Text } from "../common/components/Text";
 import { useLayout } from "../common/layout/LayoutProvider";
 import { PART_STEPS, type PartRoute, type PartStep } from "../common/routes";
-import { joinDetails } from "../common/text/joinDetails";
-import { formatQuantity } from "../common/units/formatQuantity";
+import { describeSheet } from "../common/text/describeSheet";
 import { useUnits } from "../common/units/UnitsProvider";
 import { useOpenPart } from "../context/part/OpenPartProvider";
 import { listReachableSteps } from "./partSteps";
@@ -31,10 +31,7 @@ function PartTitle({ onRename }: { onRename: () => void }): ReactNode {
   const { fineLength } = useUnits();
   const { content, material } = useOpenPart();
   const { name, thicknessMm } = content;
-  const subtitle = joinDetails(
-    material?.name,
-    thicknessMm ? formatQuantity(thicknessMm, fineLength) : undefined,
-  );
+  const subtitle = describeSheet(material, thicknessMm, fineLength, t);
   return (
     <View style={styles.titleArea}>
       <TouchableRipple

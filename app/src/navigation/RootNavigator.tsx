@@ -2,6 +2,7 @@ import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo, type ComponentProps, type ReactElement, type ReactNode } from "react";
 import { Portal, useTheme } from "react-native-paper";
+
 import { KeypadProvider } from "../common/fields/KeypadProvider";
 import type { RootStackParamList } from "../common/routes";
 import { TRANSITION_MS } from "../common/theme/metrics";
@@ -32,12 +33,12 @@ function renderScreenLayout({ children }: { children: ReactNode }): ReactElement
   );
 }
 
-function renderScreens(status: SessionState["status"]): ReactNode {
+function renderScreens({ status, me }: SessionState): ReactNode {
   switch (status) {
     case "signedOut":
     case "unregistered":
       return (
-        <Stack.Group navigationKey="applying">
+        <Stack.Group navigationKey={status}>
           {status === "signedOut" && (
             <>
               <Stack.Screen name="SignIn" component={SignInScreen} />
@@ -51,7 +52,7 @@ function renderScreens(status: SessionState["status"]): ReactNode {
     case "rejected":
     case "removed":
       return (
-        <Stack.Group navigationKey="waiting">
+        <Stack.Group navigationKey={status}>
           <Stack.Screen name="RequestStatus" component={RequestStatusScreen} />
           <Stack.Screen name="RequestAccount" component={RequestAccountScreen} />
         </Stack.Group>
@@ -63,7 +64,7 @@ function renderScreens(status: SessionState["status"]): ReactNode {
           {/* The back swipe would compete with drags on the drawings. */}
           <Stack.Screen name="Part" component={PartLoader} options={{ gestureEnabled: false }} />
           <Stack.Screen name="Setup" component={SetupScreen} />
-          <Stack.Screen name="Members" component={MembersScreen} />
+          {me?.role === "admin" && <Stack.Screen name="Members" component={MembersScreen} />}
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Sync" component={SyncScreen} />
         </>
@@ -72,7 +73,7 @@ function renderScreens(status: SessionState["status"]): ReactNode {
 }
 
 export function RootNavigator({ initialState }: Props): ReactNode {
-  const { status } = useSession();
+  const session = useSession();
   const theme = useTheme<AppTheme>();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   return (
@@ -81,7 +82,7 @@ export function RootNavigator({ initialState }: Props): ReactNode {
         screenLayout={renderScreenLayout}
         screenOptions={{ headerShown: false, animation: "fade", animationDuration: TRANSITION_MS }}
       >
-        {renderScreens(status)}
+        {renderScreens(session)}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,10 +1,13 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
+
 import type { Database } from "./database/openDatabase";
 import { findSetting, storeSetting } from "./database/settings";
 
 export type Preferences = {
   /** Absent until the user chooses one. */
   lengthUnit?: "mm" | "inch";
+  /** The angle that is typed on Size. Default: the bend angle. */
+  angleConvention?: "bend" | "inside";
   themeMode: "light" | "dark" | "automatic";
 };
 

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import { TouchableRipple } from "react-native-paper";
+
 import { createStylesHook } from "../theme/createStylesHook";
 import { CONTROL_HEIGHT } from "../theme/metrics";
 import { Text } from "./Text";
@@ -8,6 +9,8 @@ import { Text } from "./Text";
 type Props = PropsWithChildren<{
   /** Shown unless there are `children`; always read by screen readers. */
   label: string;
+  /** Read by screen readers in place of `children`. */
+  hint?: string;
   value: boolean;
   onChange: (value: boolean) => void;
   isDisabled?: boolean;
@@ -17,6 +20,7 @@ type Props = PropsWithChildren<{
 /** A switch whose whole row is the touch target, for use in gloves. */
 export function SwitchRow({
   label,
+  hint,
   value,
   onChange,
   isDisabled = false,
@@ -29,6 +33,7 @@ export function SwitchRow({
       role="switch"
       aria-checked={value}
       aria-label={label}
+      accessibilityHint={hint}
       disabled={isDisabled}
       onPress={() => onChange(!value)}
       style={[styles.touchable, style]}

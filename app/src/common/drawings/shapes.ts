@@ -1,4 +1,5 @@
 import type { Point } from "@bendline/bending";
+
 import type { FontWeight } from "../theme/typography";
 
 /** SVG presentation attributes. An absent `fill` is none. */
@@ -8,6 +9,8 @@ export type Paint = {
   stroke?: string;
   strokeWidth?: number;
   strokeDasharray?: string;
+  /** Default: round. */
+  strokeLinecap?: "butt";
   opacity?: number;
 };
 

@@ -1,9 +1,9 @@
 import { createInstance, type i18n } from "i18next";
+
 import { adjust } from "./en/adjust";
 import { auth } from "./en/auth";
 import { common } from "./en/common";
 import { errors } from "./en/errors";
-import { issues } from "./en/issues";
 import { members } from "./en/members";
 import { numberField } from "./en/numberField";
 import { part } from "./en/part";
@@ -16,6 +16,7 @@ import { setup } from "./en/setup";
 import { simulate } from "./en/simulate";
 import { size } from "./en/size";
 import { sketch } from "./en/sketch";
+import { steps } from "./en/steps";
 import { sync } from "./en/sync";
 
 const translation = {
@@ -23,7 +24,6 @@ const translation = {
   auth,
   common,
   errors,
-  issues,
   members,
   numberField,
   part,
@@ -36,6 +36,7 @@ const translation = {
   simulate,
   size,
   sketch,
+  steps,
   sync,
 };
 

@@ -14,6 +14,10 @@ export function truncateText(text: string, maxLength: number): string {
 const NAME_COLLATOR = new Intl.Collator("en", { numeric: true });
 
 /** Sorts numbers by value, so that V8 precedes V16. */
+export function compareNames(first: { name: string }, second: { name: string }): number {
+  return NAME_COLLATOR.compare(first.name, second.name);
+}
+
 export function sortByName<Item extends { name: string }>(items: readonly Item[]): Item[] {
-  return [...items].sort((first, second) => NAME_COLLATOR.compare(first.name, second.name));
+  return [...items].sort(compareNames);
 }

@@ -69,6 +69,7 @@ export const DRAWING_PALETTE = {
   gaugeLabel: "#064e3b",
   gaugeText: "#a7f3d0",
   collision: "#f87171",
+  obstacle: "#7f3b45",
   dimensionLine: "#64748b",
   label: "#1e293b",
   highlightLabel: "#7c3aed",

@@ -42,3 +42,8 @@ export function formatQuantity(value: number, quantity: Quantity): string {
 export function formatExactQuantity(value: number, quantity: Quantity): string {
   return appendSymbol(formatExactNumber(value, quantity), quantity);
 }
+
+/** A length as catalogues print it, without unit or trailing zeros: `0.8`, `120`. */
+export function formatShortLength(lengthMm: number, length: Quantity): string {
+  return formatExactNumber(lengthMm, { ...length, decimals: 0, maxDecimals: length.decimals });
+}

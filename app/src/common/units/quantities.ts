@@ -1,4 +1,5 @@
 import { KN_PER_TONNE, MM_PER_INCH } from "@bendline/bending";
+
 import type { Machine } from "../../services/api/records";
 
 export type LengthUnit = Machine["lengthUnit"];
@@ -57,6 +58,8 @@ export const ANGLE: Quantity = {
   maxDecimals: 2,
   suffixScales: { deg: 1, degrees: 1 },
 };
+
+export const PROGRAM_ANGLE: Quantity = { ...ANGLE, decimals: 1 };
 
 export const RATIO: Quantity = { symbol: "", scale: 1, decimals: 2, maxDecimals: 4 };
 

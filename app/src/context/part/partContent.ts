@@ -1,3 +1,5 @@
+import { isTangentReferenceAllowed, type LengthReference } from "@bendline/bending";
+
 import type { Flange, Part } from "../../services/api/records";
 import type { Draft } from "../../services/database/types";
 import type { StoredPart } from "../../services/shop/partService";
@@ -35,6 +37,33 @@ function toFlangeContent({ index, adjustedLengthMm, ...content }: Flange): Flang
   return content;
 }
 
+/** Past 90°, apex and tangent lengths differ enough to scrap the part, so neither is assumed. */
+export function findBendWithoutReference(flanges: readonly FlangeContent[]): number | undefined {
+  const bendIndex = flanges.findIndex(
+    (flange, index) =>
+      isTangentReferenceAllowed(flange.bendAngleDeg ?? 0) &&
+      !(flange.endReference && flanges[index + 1].startReference),
+  );
+  return bendIndex < 0 ? undefined : bendIndex;
+}
+
+/** Sets `reference` at every bend past 90° that has none. */
+export function fillMissingReferences(
+  flanges: readonly FlangeContent[],
+  reference: LengthReference,
+): FlangeContent[] {
+  return flanges.map((flange, index) => {
+    const [startDefault, endDefault] = [flanges[index - 1], flange].map((owner) =>
+      isTangentReferenceAllowed(owner?.bendAngleDeg ?? 0) ? reference : undefined,
+    );
+    return {
+      ...flange,
+      startReference: flange.startReference ?? startDefault,
+      endReference: flange.endReference ?? endDefault,
+    };
+  });
+}
+
 export function toPartContent(
   { part, draft }: StoredPart<DraftContent>,
   defaultName: string,
@@ -51,7 +80,7 @@ export function toPartContent(
     insideRadiusOverrideMm: part?.insideRadiusOverrideMm ?? null,
     bendLengthMm: part?.bendLengthMm ?? null,
     blankLengthMm: part?.blankLengthMm ?? null,
-    flanges: part?.flanges.map(toFlangeContent) ?? [],
+    flanges: fillMissingReferences(part?.flanges.map(toFlangeContent) ?? [], "outside"),
     version: part?.version,
   };
 }

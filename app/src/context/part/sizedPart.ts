@@ -1,6 +1,7 @@
 import { analyzePart, type PartAnalysis, type StepParameters } from "@bendline/bending";
+
 import type { Material, RecordInput, Tool } from "../../services/api/records";
-import type { PartContent } from "./partContent";
+import { findBendWithoutReference, type PartContent } from "./partContent";
 import { blankLengthSchema, sizeSchema } from "./partSchema";
 
 /** A part whose Size fields are all valid. It is assignable to the engine's `PartInput`. */
@@ -29,7 +30,8 @@ export function resolveSizedPart(
 ): SizedPart | undefined {
   const { data: sizes } = sizeSchema.safeParse(content);
   const material = materials.find(({ id }) => id === content.materialId);
-  if (!sizes || !material) return undefined;
+  const hasReferences = findBendWithoutReference(content.flanges) === undefined;
+  if (!sizes || !material || !hasReferences) return undefined;
 
   const blank = blankLengthSchema.safeParse(content.blankLengthMm);
   const part = {

@@ -1,10 +1,12 @@
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AppState } from "react-native";
+
 import type { StoredPart } from "../../services/shop/partService";
 import { useErrorSnackbar } from "../useErrorText";
 import { usePart } from "../useRecords";
 import { useShop } from "../useShop";
+import { storeLastSheet } from "./lastSheet";
 import { toDraft, toPartContent, type DraftContent, type PartContent } from "./partContent";
 import { toPartRecord, type SizingInput } from "./sizedPart";
 
@@ -59,6 +61,7 @@ export function usePartEditor(stored: StoredPart<DraftContent>, input: SizingInp
     if (!record) return content && saveDraft(content);
 
     await shop.records.save("parts", record);
+    await storeLastSheet(shop, record);
     await refetch({ throwOnError: true });
     if (editedContentRef.current !== content) return;
     editedContentRef.current = undefined;

@@ -3,6 +3,10 @@ import { roundAxisValue } from "../tolerances";
 
 type ToolHeight = Pick<Tool, "heightMm">;
 
+function getDirectionSign({ direction }: RamReference): number {
+  return direction === "rises" ? 1 : -1;
+}
+
 export function calculateStackHeight(
   punch: ToolHeight,
   die: ToolHeight,
@@ -17,13 +21,23 @@ export function calculateMachineY(
   stackHeightMm: number,
   depthMm: number,
 ): number {
-  const sign = reference.direction === "rises" ? 1 : -1;
   return roundAxisValue(
-    reference.readingMm + sign * (reference.stackHeightMm - stackHeightMm + depthMm),
+    reference.readingMm +
+      getDirectionSign(reference) * (reference.stackHeightMm - stackHeightMm + depthMm),
   );
 }
 
 /** The controller's Y when the punch touches the sheet. */
 export function calculateContactReading(reference: RamReference, stackHeightMm: number): number {
   return calculateMachineY(reference, stackHeightMm, 0);
+}
+
+/** The depth below sheet contact at which the controller shows `machineYMm`. */
+export function calculateDepthAtMachineY(
+  reference: RamReference,
+  stackHeightMm: number,
+  machineYMm: number,
+): number {
+  const travelMm = getDirectionSign(reference) * (machineYMm - reference.readingMm);
+  return roundAxisValue(travelMm + stackHeightMm - reference.stackHeightMm);
 }

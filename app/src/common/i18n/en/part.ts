@@ -30,6 +30,17 @@ export const part = {
     refused: "The server refused a change to this part.",
     action: "Review",
   },
+  bend: { up: "{{angle}} up", down: "{{angle}} down" },
+  bendLabel: "B{{number}} {{angle}}",
+  references: {
+    from: { edge: "Edge", outside: "Outside", inside: "Inside", tangent: "Tangent" },
+    to: {
+      edge: "{{from}} to edge",
+      outside: "{{from}} to outside",
+      inside: "{{from}} to inside",
+      tangent: "{{from}} to tangent",
+    },
+  },
   fieldErrors: {
     material: "Choose a material.",
     thicknessRequired: "Enter the thickness.",

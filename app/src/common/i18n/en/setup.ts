@@ -46,7 +46,7 @@ const testBends = {
     "When an angle comes out wrong, enter what you measured on Program or Run. It corrects every part with the same machine, material, thickness and tools.",
   openParts: "Open Parts",
   summary: "{{punch}} · {{die}}\n{{machine}} · {{effectiveCount}} of {{totalCount}} in use",
-  deletedName: "{{name}} (deleted)",
+
   plot: "Plot of depth against angle, calculated and corrected",
   depthAxis: "Depth from sheet contact ({{unit}})",
   calculated: "Calculated",
@@ -77,7 +77,7 @@ export const setup = {
   firstSync: "Waiting for your shop's setup from the server…",
   numberRequired: "Enter a number.",
   outOfRange: "Enter {{min}} to {{max}}.",
-  operatorSide: "OPERATOR",
+
   backgaugeSide: "BACKGAUGE",
   typicalValues: "Typical values",
   typicalReadOnly: "Typical values that nobody has checked yet.",
@@ -109,9 +109,6 @@ export const setup = {
     failed: "Couldn't delete it. Try again.",
   },
   sync: {
-    waiting: "Waiting to sync",
-    conflict: "Conflict",
-    refused: "Refused",
     conflictMessage: "Someone else changed this too.",
     refusedMessage: "The server refused your change.",
     review: "Review",

@@ -1,1 +1,60 @@
-export const sync = {} as const;
+export const sync = {
+  title: "Sync",
+  syncNow: "Sync now",
+  syncing: "Syncing",
+  loadFailed: "Couldn't read the unsent changes",
+  offline: "You're offline. Bendline keeps trying by itself.",
+  statuses: { waiting: "Waiting to sync", conflict: "Conflict", refused: "Refused" },
+  descriptions: {
+    conflict: "Someone else changed these too. Choose which version stays.",
+    refused: "The server didn't accept these. They stay on this device until you decide.",
+    waiting: "Saved on this device. They are sent as soon as the server answers.",
+  },
+  empty: {
+    title: "Nothing is waiting",
+    message: "Every change made on this device is on the server.",
+  },
+  collections: {
+    parts: "Part",
+    sequences: "Sequence",
+    machines: "Machine",
+    tools: "Tool",
+    materials: "Material",
+    testBends: "Test bend",
+  },
+  operations: { create: "New", update: "Changed", delete: "Deleted" },
+  blocked: "Waits for a decision above",
+  review: "Review",
+  reviewLabel: "Review {{name}}",
+  discard: {
+    action: "Discard",
+    title: "Discard your change to {{name}}?",
+    message: "It is only on this device, and can't be brought back.",
+  },
+  conflict: {
+    title: "Two versions of {{name}}",
+    edited: "It was changed on another device while you were changing it.",
+    deletedOnServer:
+      "It was deleted on another device. Keep mine brings it back with your changes.",
+    partDeletedOnServer: "The part was deleted on another device. Keep mine saves yours as a copy.",
+    deletedHere:
+      "You deleted it, but it was changed on another device. Keep mine deletes it anyway.",
+    missingOnServer:
+      "The server no longer has it, perhaps after a restore. Keep mine sends it again.",
+    mine: "Mine",
+    server: "Server",
+    keepMine: "Keep mine",
+    takeServer: "Take server",
+    later: "Later",
+    copied: "Saved as a copy.",
+  },
+  fields: {
+    flange: "Flange {{number}}",
+    outline: "Outline",
+    outlineValue: "{{pointCount}} points, {{width}} wide",
+    depth: "Depth",
+    measuredAngle: "Measured bend angle",
+    yes: "Yes",
+    no: "No",
+  },
+} as const;

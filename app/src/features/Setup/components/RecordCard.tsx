@@ -5,9 +5,9 @@ import { TouchableRipple } from "react-native-paper";
 
 import { Card } from "../../../common/components/Card";
 import { Icon } from "../../../common/components/Icon";
+import { SyncStatusBadge } from "../../../common/components/SyncStatusBadge";
 import { Text } from "../../../common/components/Text";
 import { useQueueStatus } from "../hooks/useQueueStatus";
-import { SyncStatusBadge } from "./SyncStatusBadge";
 
 export type CardRecord = { id: string; name: string; hasTypicalValues?: boolean };
 
@@ -24,7 +24,7 @@ export function RecordCard({ record, summary, isSelected, onPress, children }: P
   const queueStatus = useQueueStatus(record.id);
   const marks = [
     record.hasTypicalValues && t("setup.typicalValues"),
-    queueStatus && t(`setup.sync.${queueStatus}`),
+    queueStatus && t(`sync.statuses.${queueStatus}`),
   ];
   return (
     <Card hasPadding={false} isSelected={isSelected} style={styles.fill}>

@@ -1,36 +1,16 @@
 import type { Point } from "@bendline/bending";
 import type { TFunction } from "i18next";
 
+import { createLabel } from "../../../common/drawings/labels";
 import { buildPolylinePath, type Shape } from "../../../common/drawings/shapes";
 import type { Size } from "../../../common/layout/useMeasuredSize";
 import { DRAWING_PALETTE } from "../../../common/theme/palette";
 import type { Quantity } from "../../../common/units/quantities";
 
-const FONT_SIZE = 13;
 const TICK_LENGTH = 5;
 const CAPTION_MARGIN = 14;
 
 export type DrawingContext = { t: TFunction; length: Quantity; size: Size };
-type TextAnchor = "start" | "middle" | "end";
-
-/** All coordinates in this module are view coordinates. `y` is the middle of the text. */
-export function createLabel(
-  text: string,
-  { x, y }: Point,
-  textAnchor: TextAnchor,
-  fill: string = DRAWING_PALETTE.text,
-): Shape {
-  return {
-    kind: "text",
-    text,
-    x,
-    y: y + 0.35 * FONT_SIZE,
-    fontSize: FONT_SIZE,
-    weight: "semiBold",
-    textAnchor,
-    fill,
-  };
-}
 
 export function createGuideLine(start: Point, end: Point): Shape {
   return {
@@ -67,7 +47,7 @@ export function createSideCaptions(t: TFunction, { width, height }: Size): Shape
   const y = height - CAPTION_MARGIN;
   return [
     createLabel(
-      t("setup.operatorSide"),
+      t("common.operatorSide"),
       { x: CAPTION_MARGIN, y },
       "start",
       DRAWING_PALETTE.secondaryText,

@@ -1,10 +1,11 @@
-import { calculateBounds, createDepthCurve, toInsideAngle, type Point } from "@bendline/bending";
+import { calculateBounds, createDepthCurve, type Point } from "@bendline/bending";
 
+import { createLabel } from "../../../common/drawings/labels";
 import { buildPolylinePath, type Paint, type Shape } from "../../../common/drawings/shapes";
 import { DRAWING_PALETTE } from "../../../common/theme/palette";
-import type { Machine } from "../../../services/api/records";
+import { convertAngle } from "../../../common/units/convertAngle";
 import type { TestBendGroup } from "../testBends/groupTestBends";
-import { createLabel, type DrawingContext } from "./annotations";
+import { type DrawingContext } from "./annotations";
 
 const MARGIN = { left: 48, right: 22, top: 36, bottom: 46 };
 const MIN_TICK_SPACING = { x: 60, y: 36 };
@@ -13,11 +14,6 @@ const CURVE_PAINTS = {
   calculated: { stroke: DRAWING_PALETTE.secondaryText, strokeWidth: 2, strokeDasharray: "5 6" },
   corrected: { stroke: DRAWING_PALETTE.part, strokeWidth: 3 },
 } satisfies Record<string, Paint>;
-
-/** Converts a bend angle to the one that the machine's Angle column shows. */
-export function toMachineAngle(bendAngleDeg: number, { angleConvention }: Machine): number {
-  return angleConvention === "inside" ? toInsideAngle(bendAngleDeg) : bendAngleDeg;
-}
 
 /** About `maxCount` multiples of 1, 2 or 5 times a power of ten that span [min, max]. */
 function createTicks(min: number, max: number, maxCount: number): number[] {
@@ -54,7 +50,7 @@ export function createDepthPlotShapes(
   group: TestBendGroup,
 ): Shape[] {
   const toDataPoint = (bendAngleDeg: number, depthMm: number): Point => ({
-    x: toMachineAngle(bendAngleDeg, group.machine),
+    x: convertAngle(bendAngleDeg, group.machine.angleConvention),
     y: depthMm / length.scale,
   });
   const depths = createDepthCurve(group, group.effective);

@@ -1,14 +1,14 @@
 import { buildTemplateTool, type Bounds, type Machine, type Point } from "@bendline/bending";
 
+import { createLabel } from "../../../common/drawings/labels";
 import type { Shape } from "../../../common/drawings/shapes";
 import { createToolShape } from "../../../common/drawings/ToolDrawing";
 import { fitViewport, projectPoint, type Viewport } from "../../../common/drawings/viewport";
 import { DRAWING_PALETTE } from "../../../common/theme/palette";
-import { formatShortLength } from "../formatLength";
+import { formatShortLength } from "../../../common/units/formatQuantity";
 import {
   createDimensionLine,
   createGuideLine,
-  createLabel,
   createSideCaptions,
   getLabelColor,
   type DrawingContext,

@@ -5,6 +5,7 @@ import {
   type TemplateParameter,
 } from "@bendline/bending";
 
+import { createLabel } from "../../../common/drawings/labels";
 import { buildPolylinePath, type Shape } from "../../../common/drawings/shapes";
 import { createToolShape } from "../../../common/drawings/ToolDrawing";
 import {
@@ -15,12 +16,11 @@ import {
 } from "../../../common/drawings/viewport";
 import type { Size } from "../../../common/layout/useMeasuredSize";
 import { DRAWING_PALETTE } from "../../../common/theme/palette";
-import { formatShortLength } from "../formatLength";
+import { formatShortLength } from "../../../common/units/formatQuantity";
 import { formatToolSizes } from "../tools/toolText";
 import {
   createDimensionLine,
   createGuideLine,
-  createLabel,
   createSideCaptions,
   getLabelColor,
   type DrawingContext,

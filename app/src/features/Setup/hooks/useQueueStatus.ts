@@ -1,10 +1,9 @@
-import { useQueue, useSyncState } from "../../../context/useSync";
+import { useIsSyncDelayed, useQueue } from "../../../context/useSync";
 import type { QueueEntry } from "../../../services/sync/queueEntries";
 
 /** The state of a record's unsent edit. One that is about to be sent counts as none. */
 export function useQueueStatus(recordId: string): QueueEntry["status"] | undefined {
   const status = useQueue().data?.find(({ id }) => id === recordId)?.status;
-  const isOnline = useSyncState("isOnline");
-  const errorCode = useSyncState("errorCode");
-  return status === "waiting" && isOnline && !errorCode ? undefined : status;
+  const isSyncDelayed = useIsSyncDelayed();
+  return status === "waiting" && !isSyncDelayed ? undefined : status;
 }

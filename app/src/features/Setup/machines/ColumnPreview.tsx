@@ -5,11 +5,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Text } from "../../../common/components/Text";
+import { COLUMNS } from "../../../common/steps/columns";
 import { createStylesHook } from "../../../common/theme/createStylesHook";
 import { FIELD_RADIUS } from "../../../common/theme/metrics";
 import { formatNumber, formatQuantity } from "../../../common/units/formatQuantity";
 import { ANGLE, FINE_LENGTH, LENGTH } from "../../../common/units/quantities";
-import { COLUMNS, type MachineFields, type MachineValues } from "./machineSchema";
+import { type MachineFields, type MachineValues } from "./machineSchema";
 
 const EXAMPLE_STEP = { bendAngleDeg: 60, depthMm: 4.05, backgaugeMm: 48.9, gaugeHeightMm: 0 };
 

@@ -5,12 +5,13 @@ import { useTranslation } from "react-i18next";
 
 import { SwitchRow } from "../../../common/components/SwitchRow";
 import { Text } from "../../../common/components/Text";
+import { ChoiceField } from "../../../common/fields/ChoiceField";
 import { FormNumberField } from "../../../common/fields/FormNumberField";
 import { FormTextField } from "../../../common/fields/FormTextField";
 import { useIsKeypadActive } from "../../../common/fields/KeypadProvider";
+import { COLUMNS } from "../../../common/steps/columns";
 import { useUnits } from "../../../common/units/UnitsProvider";
 import type { RecordInput } from "../../../services/api/records";
-import { ChoiceField } from "../components/ChoiceField";
 import { FieldGrid, FieldGroup } from "../components/FieldGroup";
 import { PreviewCanvas } from "../components/PreviewCanvas";
 import { RecordEditor } from "../components/RecordEditor";
@@ -19,7 +20,7 @@ import { useRecordForm } from "../hooks/useRecordForm";
 import { useSetup } from "../hooks/useSetup";
 import { useValidValues } from "../hooks/useValidValues";
 import { ColumnPreview } from "./ColumnPreview";
-import { COLUMNS, createMachineSchema, getTonnageQuantity, MACHINE_CHOICES } from "./machineSchema";
+import { createMachineSchema, getTonnageQuantity, MACHINE_CHOICES } from "./machineSchema";
 import { RamReferenceSection } from "./RamReferenceSection";
 
 export function MachineEditor({ machine }: { machine: RecordInput<"machines"> }): ReactNode {

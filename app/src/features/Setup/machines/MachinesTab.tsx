@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { joinDetails } from "../../../common/text/joinDetails";
+import { compareNames } from "../../../common/text/names";
 import { formatQuantity } from "../../../common/units/formatQuantity";
 import { useUnits } from "../../../common/units/UnitsProvider";
 import { useServices } from "../../../context/ServicesProvider";
@@ -11,7 +12,6 @@ import { RecordList } from "../components/RecordList";
 import { HeaderAction } from "../components/SetupHeader";
 import { TabLayout } from "../components/TabLayout";
 import { useRecordSelection } from "../hooks/useRecordSelection";
-import { compareNames } from "../recordOrder";
 import { createDefaultMachine } from "../starterSet";
 import { MachineEditor } from "./MachineEditor";
 import { getTonnageQuantity } from "./machineSchema";

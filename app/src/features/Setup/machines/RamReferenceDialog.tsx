@@ -12,13 +12,13 @@ import { z } from "zod";
 
 import { Dialog } from "../../../common/components/Dialog";
 import { Text } from "../../../common/components/Text";
+import { ChoiceField } from "../../../common/fields/ChoiceField";
 import { FormNumberField } from "../../../common/fields/FormNumberField";
 import { SelectField } from "../../../common/fields/SelectField";
 import { formatQuantity } from "../../../common/units/formatQuantity";
 import type { Quantity } from "../../../common/units/quantities";
 import { useUnits } from "../../../common/units/UnitsProvider";
 import type { Tool } from "../../../services/api/records";
-import { ChoiceField } from "../components/ChoiceField";
 import { createRangeSchema } from "../numberSchema";
 
 const MAX_READING_MM = 10_000;

@@ -7,12 +7,12 @@ import { Button } from "../../../common/components/Button";
 import { ConfirmDialog } from "../../../common/components/ConfirmDialog";
 import { Notice } from "../../../common/components/Notice";
 import { useKeypadStore } from "../../../common/fields/KeypadProvider";
+import { compareTools } from "../../../common/text/toolOrder";
 import { formatQuantity } from "../../../common/units/formatQuantity";
 import { FINE_LENGTH, type LengthUnit } from "../../../common/units/quantities";
 import { useLiveRecords } from "../../../context/useRecords";
 import { FieldGroup } from "../components/FieldGroup";
 import { useSetup } from "../hooks/useSetup";
-import { compareTools } from "../recordOrder";
 import { RamReferenceDialog } from "./RamReferenceDialog";
 
 type Props = {

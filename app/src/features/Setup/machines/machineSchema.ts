@@ -3,20 +3,11 @@ import type { TFunction } from "i18next";
 import { z } from "zod";
 
 import { createNameSchema } from "../../../common/fields/nameSchema";
+import { COLUMNS } from "../../../common/steps/columns";
 import { FORCE, type ForceUnit, type Quantity } from "../../../common/units/quantities";
 import type { RecordInput } from "../../../services/api/records";
 import { createRangeSchema, createRequiredNumberSchema, type FormValues } from "../numberSchema";
 
-export const COLUMNS = [
-  "step",
-  "angle",
-  "depth",
-  "backgauge",
-  "r",
-  "punch",
-  "die",
-  "flip",
-] as const;
 export const MACHINE_CHOICES = {
   lengthUnit: ["mm", "inch"],
   angleConvention: ["inside", "bend"],

@@ -2,6 +2,7 @@ import { analyzePart, createPartDrawing, type Material, type Part } from "@bendl
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { createLabel } from "../../../common/drawings/labels";
 import { buildPolygonPath, type Shape } from "../../../common/drawings/shapes";
 import { fitViewport, projectPoints } from "../../../common/drawings/viewport";
 import type { Size } from "../../../common/layout/useMeasuredSize";
@@ -9,9 +10,8 @@ import { DRAWING_PALETTE } from "../../../common/theme/palette";
 import { formatQuantity } from "../../../common/units/formatQuantity";
 import { LINEAR_LOAD } from "../../../common/units/quantities";
 import { useUnits } from "../../../common/units/UnitsProvider";
+import { useForceUnit } from "../../../context/useForceUnit";
 import { PreviewCanvas } from "../components/PreviewCanvas";
-import { createLabel } from "../drawings/annotations";
-import { useForceUnit } from "../hooks/useForceUnit";
 
 const EXAMPLE_PART: Part = {
   thicknessMm: 2,

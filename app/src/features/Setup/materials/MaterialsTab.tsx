@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { compareNames } from "../../../common/text/names";
 import {
   formatExactNumber,
   formatExactQuantity,
@@ -15,7 +16,6 @@ import { RecordList } from "../components/RecordList";
 import { HeaderAction } from "../components/SetupHeader";
 import { TabLayout } from "../components/TabLayout";
 import { useRecordSelection } from "../hooks/useRecordSelection";
-import { compareNames } from "../recordOrder";
 import { DEFAULT_MATERIAL } from "../starterSet";
 import { MaterialEditor } from "./MaterialEditor";
 import { STRESS } from "./materialSchema";

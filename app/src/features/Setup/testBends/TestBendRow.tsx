@@ -7,16 +7,16 @@ import { View } from "react-native";
 import { Badge } from "../../../common/components/Badge";
 import { ConfirmDialog } from "../../../common/components/ConfirmDialog";
 import { IconButton } from "../../../common/components/IconButton";
+import { SyncStatusBadge } from "../../../common/components/SyncStatusBadge";
 import { Text } from "../../../common/components/Text";
 import { createStylesHook } from "../../../common/theme/createStylesHook";
+import { convertAngle } from "../../../common/units/convertAngle";
 import { formatExactQuantity, formatQuantity } from "../../../common/units/formatQuantity";
 import { ANGLE } from "../../../common/units/quantities";
 import { useUnits } from "../../../common/units/UnitsProvider";
 import { useSession } from "../../../context/useSession";
 import { useShop } from "../../../context/useShop";
 import type { Machine } from "../../../services/api/records";
-import { SyncStatusBadge } from "../components/SyncStatusBadge";
-import { toMachineAngle } from "../drawings/depthPlotShapes";
 import { useQueueStatus } from "../hooks/useQueueStatus";
 import { useSetup } from "../hooks/useSetup";
 import { getMeasurementTime, type TestBendEntry } from "./groupTestBends";
@@ -44,7 +44,10 @@ export function TestBendRow({
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useMutation({ mutationFn: () => records.delete("testBends", testBend.id) });
   const result = t("setup.testBends.result", {
-    angle: formatExactQuantity(toMachineAngle(testBend.measuredBendAngleDeg, machine), ANGLE),
+    angle: formatExactQuantity(
+      convertAngle(testBend.measuredBendAngleDeg, machine.angleConvention),
+      ANGLE,
+    ),
     depth: formatQuantity(testBend.depthMm, fineLength),
   });
 

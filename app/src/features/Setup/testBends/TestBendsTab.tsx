@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../../common/components/Button";
 import { EmptyState } from "../../../common/components/EmptyState";
 import { useLayout } from "../../../common/layout/LayoutProvider";
+import { formatRecordName } from "../../../common/text/formatRecordName";
 import { joinDetails } from "../../../common/text/joinDetails";
 import { formatQuantity } from "../../../common/units/formatQuantity";
 import { useUnits } from "../../../common/units/UnitsProvider";
 import { useRecords } from "../../../context/useRecords";
-import { isLive } from "../../../services/api/recordRules";
 import { RecordList } from "../components/RecordList";
 import { TabLayout } from "../components/TabLayout";
 import { useSetup } from "../hooks/useSetup";
@@ -36,15 +36,11 @@ export function TestBendsTab(): ReactNode {
   );
   const [selectedKey, setSelectedKey] = useState<string>();
 
-  function formatName(record: { name: string; deletedAt?: string }): string {
-    return isLive(record) ? record.name : t("setup.testBends.deletedName", { name: record.name });
-  }
-
   function formatSummary({ machine, punch, die, effective, entries }: TestBendGroup): string {
     return t("setup.testBends.summary", {
-      punch: formatName(punch),
-      die: formatName(die),
-      machine: formatName(machine),
+      punch: formatRecordName(punch, t),
+      die: formatRecordName(die, t),
+      machine: formatRecordName(machine, t),
       effectiveCount: effective.length,
       totalCount: entries.length,
     });
@@ -53,7 +49,10 @@ export function TestBendsTab(): ReactNode {
   const cards = groups.map((group) => ({
     ...group,
     id: group.key,
-    name: joinDetails(formatName(group.material), formatQuantity(group.thicknessMm, fineLength)),
+    name: joinDetails(
+      formatRecordName(group.material, t),
+      formatQuantity(group.thicknessMm, fineLength),
+    ),
   }));
   const selected =
     cards.find(({ key }) => key === selectedKey) ?? (isWide ? cards.at(0) : undefined);

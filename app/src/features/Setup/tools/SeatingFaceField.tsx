@@ -2,9 +2,9 @@ import type { SeatingFace, Tool } from "@bendline/bending";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ChoiceField } from "../../../common/fields/ChoiceField";
 import { formatNumber } from "../../../common/units/formatQuantity";
 import { useUnits } from "../../../common/units/UnitsProvider";
-import { ChoiceField } from "../components/ChoiceField";
 import { getFaceLetter } from "../drawings/toolShapes";
 
 type Props = {

@@ -2,20 +2,20 @@ import { buildTemplateTool, resolveTemplateParameters, type ToolTemplate } from 
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Text } from "../../../common/components/Text";
 import { FormNumberField } from "../../../common/fields/FormNumberField";
 import { FormTextField } from "../../../common/fields/FormTextField";
 import { useIsKeypadActive } from "../../../common/fields/KeypadProvider";
 import { LINEAR_LOAD } from "../../../common/units/quantities";
 import { useUnits } from "../../../common/units/UnitsProvider";
+import { useForceUnit } from "../../../context/useForceUnit";
 import type { RecordInput } from "../../../services/api/records";
 import { FieldGrid } from "../components/FieldGroup";
 import { RecordEditor } from "../components/RecordEditor";
 import type { ToolHighlights } from "../drawings/toolShapes";
-import { useForceUnit } from "../hooks/useForceUnit";
 import { useRecordForm } from "../hooks/useRecordForm";
 import { useSetup } from "../hooks/useSetup";
 import { useValidValues } from "../hooks/useValidValues";
-import { Text } from "../../../common/components/Text";
 import { ToolPreview } from "./ToolPreview";
 import {
   createTemplateToolSchema,

@@ -1,9 +1,8 @@
 import type { MeasuredTool, ToolTemplate } from "@bendline/bending";
 import type { TFunction } from "i18next";
 
-import { formatExactQuantity } from "../../../common/units/formatQuantity";
+import { formatExactQuantity, formatShortLength } from "../../../common/units/formatQuantity";
 import { ANGLE, type Quantity } from "../../../common/units/quantities";
-import { formatShortLength } from "../formatLength";
 
 export function formatToolSizes(
   tool: MeasuredTool,

@@ -1,0 +1,81 @@
+import { useMutation } from "@tanstack/react-query";
+import { useCallback, useRef, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, RefreshControl } from "react-native";
+
+import { useCurrentTime } from "../../../common/hooks/useCurrentTime";
+import { MAX_NAME_LENGTH, truncateText } from "../../../common/text/names";
+import { usePalette } from "../../../common/theme/themes";
+import { useErrorSnackbar } from "../../../context/useErrorText";
+import { useShop } from "../../../context/useShop";
+import { useIsSyncDelayed } from "../../../context/useSync";
+import type { PartListItem } from "../../../services/shop/partList";
+import { usePartsStyles } from "../styles/usePartsStyles";
+import { PartActionDialog, type PendingAction } from "./PartActionDialog";
+import { PartRow, type PartAction } from "./PartRow";
+
+type Props = { items: PartListItem[]; onEndReached: () => void; onOpen: (partId: string) => void };
+
+export function PartList({ items, onEndReached, onOpen }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = usePartsStyles();
+  const palette = usePalette();
+  const shop = useShop();
+  const showError = useErrorSnackbar();
+  const currentTimeMs = useCurrentTime();
+  const isSyncDelayed = useIsSyncDelayed();
+  const listRef = useRef<FlatList<PartListItem>>(null);
+  const [pendingAction, setPendingAction] = useState<PendingAction | null>(null);
+  const refresh = useMutation({ mutationFn: () => shop.sync.syncNow() });
+
+  const duplicatePart = useCallback(
+    async ({ id, name }: PartListItem): Promise<void> => {
+      const maxLength = MAX_NAME_LENGTH - t("parts.copyName", { name: "" }).length;
+      await shop.parts.duplicate(id, t("parts.copyName", { name: truncateText(name, maxLength) }));
+      listRef.current?.scrollToOffset({ offset: 0 });
+    },
+    [shop, t],
+  );
+
+  const handleAction = useCallback(
+    (action: PartAction, item: PartListItem): void => {
+      if (action === "open") onOpen(item.id);
+      else if (action === "duplicate") duplicatePart(item).catch(showError);
+      else setPendingAction({ action, item });
+    },
+    [onOpen, duplicatePart, showError],
+  );
+
+  return (
+    <>
+      <FlatList
+        ref={listRef}
+        data={items}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <PartRow
+            item={item}
+            currentTimeMs={currentTimeMs}
+            isSyncDelayed={isSyncDelayed}
+            onAction={handleAction}
+          />
+        )}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        refreshControl={
+          <RefreshControl
+            refreshing={refresh.isPending}
+            colors={[palette.primary]}
+            tintColor={palette.primary}
+            onRefresh={() => refresh.mutate()}
+          />
+        }
+        onEndReached={onEndReached}
+      />
+      {pendingAction && (
+        <PartActionDialog {...pendingAction} onDismiss={() => setPendingAction(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { createStylesHook } from "../../../common/theme/createStylesHook";
+import { FIELD_RADIUS } from "../../../common/theme/metrics";
+
+export const useSequenceStyles = createStylesHook(({ palette, gutter, isPhone, isSideBySide }) => ({
+  screen: { flexDirection: isSideBySide ? "row-reverse" : "column", gap: isPhone ? 8 : gutter },
+  drawingColumn: { flex: isSideBySide ? 0.76 : 0.62, gap: 8 },
+  listColumn: { flex: 1, gap: isPhone ? 8 : 12 },
+  fill: { flex: 1 },
+  listContent: { gap: 12 },
+  toolbar: { flexDirection: "row", alignItems: "center", gap: 8 },
+  variantButton: { flex: 1, minWidth: 0 },
+  progress: { flexDirection: "row", alignItems: "center", gap: 16 },
+  progressText: { flex: 1, gap: 8 },
+  progressBar: { height: 6, borderRadius: 3 },
+  actions: { flexDirection: "row", gap: isPhone ? 4 : 8 },
+  action: {
+    flex: 1,
+    minHeight: 68,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: 2,
+    borderRadius: FIELD_RADIUS,
+    backgroundColor: palette.neutralContainer,
+  },
+  disabled: { opacity: 0.4 },
+  centeredText: { textAlign: "center" },
+  summary: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: isPhone ? 6 : 22,
+    rowGap: 8,
+    paddingBottom: 10,
+  },
+  machineField: { flexGrow: 1, flexShrink: 1, flexBasis: isPhone ? "100%" : 160 },
+  fullWidth: { width: "100%" },
+  toolGrid: { flexDirection: "row", flexWrap: "wrap", margin: -4 },
+  toolCell: { width: isPhone && !isSideBySide ? "50%" : "20%", padding: 4 },
+  toolContent: { padding: 6, gap: 4 },
+  toolDrawing: { height: 76 },
+  toolStatus: { flexDirection: "row", alignItems: "center", gap: 4, minHeight: 18 },
+}));
