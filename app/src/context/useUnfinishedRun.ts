@@ -34,7 +34,7 @@ export function getRunKey(partId: string): string {
 
 export function formatRunStep({ stepIndex, stepCount }: RunProgress, t: TFunction): string {
   if (stepIndex === null) return t("run.progress.betweenPieces");
-  return t("run.progress.step", { number: stepIndex + 1, total: stepCount });
+  return t("steps.stepOf", { number: stepIndex + 1, total: stepCount });
 }
 
 export function formatRunPiece(progress: RunProgress, t: TFunction): string {

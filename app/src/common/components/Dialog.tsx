@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Modal, Portal } from "react-native-paper";
+
 import { FormScrollView } from "../fields/FormScrollView";
 import { Keypad } from "../fields/Keypad";
 import { KeypadProvider, useKeypadStore } from "../fields/KeypadProvider";
@@ -20,6 +21,8 @@ type Props = PropsWithChildren<{
   onDismiss: () => void;
   hasUnsavedInput?: boolean;
   maxWidth?: number;
+  /** In landscape, keeps the keypad beside the content on a tablet too, as on a phone. */
+  isKeypadBeside?: boolean;
 }>;
 
 /** Open while it is mounted. Its content scrolls, and a number field in it brings up the keypad. */
@@ -29,11 +32,13 @@ export function Dialog({
   onDismiss,
   hasUnsavedInput = false,
   maxWidth = 520,
+  isKeypadBeside = false,
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isPhone, isSideBySide } = useLayout();
+  const isRow = isSideBySide && (isPhone || isKeypadBeside);
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const screenKeypad = useKeypadStore();
   useEffect(() => screenKeypad.getState().hideKeypad(), [screenKeypad]);
@@ -47,18 +52,26 @@ export function Dialog({
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t("common.closeDialog")}
         style={[styles.wrapper, keyboardHeight > 0 && { marginBottom: keyboardHeight }]}
-        contentContainerStyle={[styles.surface, !(isPhone && isSideBySide) && { maxWidth }]}
+        contentContainerStyle={[
+          styles.surface,
+          { maxWidth: isRow ? maxWidth + SIDE_KEYPAD_WIDTH : maxWidth },
+        ]}
       >
         <KeypadProvider>
           <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
             <Text role="heading" variant="headlineSmall" numberOfLines={3}>
               {title}
             </Text>
-            <View style={styles.body}>
-              <FormScrollView isKeyboardAware={false} contentContainerStyle={styles.content}>
+            <View style={[styles.body, isRow && styles.row]}>
+              {" "}
+              <FormScrollView
+                isKeyboardAware={false}
+                style={isRow && styles.rowContent}
+                contentContainerStyle={styles.content}
+              >
                 {children}
               </FormScrollView>
-              <Keypad style={styles.keypad} />
+              <Keypad isPersistent={isRow && isKeypadBeside} style={isRow && styles.sideKeypad} />
             </View>
             <View style={styles.actions}>
               {actions.map((action) => (
@@ -73,9 +86,9 @@ export function Dialog({
 }
 
 const useStyles = createStylesHook(({ palette, gutter, isPhone, isSideBySide }) => {
-  const isKeypadBeside = isPhone && isSideBySide;
+  const isShort = isPhone && isSideBySide;
   return {
-    wrapper: { alignItems: "center", padding: isKeypadBeside ? 4 : gutter },
+    wrapper: { alignItems: "center", padding: isShort ? 4 : gutter },
     surface: {
       width: "100%",
       maxHeight: "100%",
@@ -85,9 +98,11 @@ const useStyles = createStylesHook(({ palette, gutter, isPhone, isSideBySide }) 
       backgroundColor: palette.card,
     },
     dialog: { flexShrink: 1, gap: isPhone ? 8 : 12, padding: isPhone ? 14 : 24 },
-    body: { flexShrink: 1, flexDirection: isKeypadBeside ? "row" : "column", gap: 8 },
+    body: { flexShrink: 1, gap: 8 },
+    row: { flexDirection: "row", gap: gutter },
+    rowContent: { flex: 1 },
     content: { gap: 16, paddingVertical: 10 },
-    keypad: { width: isKeypadBeside ? 340 : "100%" },
+    sideKeypad: { width: SIDE_KEYPAD_WIDTH },
     actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: 8 },
   };
 });

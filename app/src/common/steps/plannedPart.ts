@@ -17,7 +17,7 @@ export type ShopPlanInput = {
   material: Material;
   machine: Machine;
   tools: Tool[];
-  testBends: TestBend[];
+  testBends: RecordInput<"testBends">[];
 };
 
 export type PlannedStep = Step & { punch: Tool; die: Tool; thicknessMm: number; scene: StepScene };

@@ -33,19 +33,40 @@ function getGaugedShape(steps: readonly StepParameters[], stepIndex: number): nu
   return getSideBits(getFormedMask(steps, stepIndex), bendIndex, gaugeSide);
 }
 
+/** The index in `otherSteps` with the bend, gauging and tools of `steps[stepIndex]`, or −1. */
+export function findEquivalentStep(
+  otherSteps: readonly StepParameters[],
+  steps: readonly StepParameters[],
+  stepIndex: number,
+): number {
+  const step = steps[stepIndex];
+  return otherSteps.findIndex(
+    (other, otherIndex) =>
+      other.bendIndex === step.bendIndex &&
+      other.gaugeSide === step.gaugeSide &&
+      haveSameTools(other, step) &&
+      getGaugedShape(otherSteps, otherIndex) === getGaugedShape(steps, stepIndex),
+  );
+}
+
+/** Without `correctionMm`, or with 0, the step's correction is removed. */
+export function setBackgaugeCorrection<T extends StepParameters>(
+  steps: readonly T[],
+  stepIndex: number,
+  correctionMm?: number,
+): T[] {
+  return steps.map((step, index) =>
+    index === stepIndex ? { ...step, backgaugeCorrectionMm: correctionMm || undefined } : step,
+  );
+}
+
 /** Gives `steps` the corrections of the `previousSteps` that have the same gauging and tools. */
 export function carryOverCorrections(
   previousSteps: readonly StepParameters[],
   steps: readonly StepParameters[],
 ): StepParameters[] {
   return steps.map((step, index) => {
-    const match = previousSteps.find(
-      (previous, previousIndex) =>
-        previous.bendIndex === step.bendIndex &&
-        previous.gaugeSide === step.gaugeSide &&
-        haveSameTools(previous, step) &&
-        getGaugedShape(previousSteps, previousIndex) === getGaugedShape(steps, index),
-    );
+    const match = previousSteps[findEquivalentStep(previousSteps, steps, index)];
     return toStepParameters({ ...step, backgaugeCorrectionMm: match?.backgaugeCorrectionMm });
   });
 }

@@ -1,5 +1,168 @@
-import type { ReactNode } from "react";
+import { setBackgaugeCorrection } from "@bendline/bending";
+import { useState, type ReactNode } from "react";
+import { ScrollView, View } from "react-native";
 
-export function ProgramScreen(): ReactNode {
-  return null;
+import { Button } from "../../../common/components/Button";
+import { Notice } from "../../../common/components/Notice";
+import { Screen } from "../../../common/components/Screen";
+import { useLayout } from "../../../common/layout/LayoutProvider";
+import type { PartScreenProps } from "../../../common/routes";
+import { NotPlannedState } from "../../../common/steps/NotPlannedState";
+import type { PlannedPart } from "../../../common/steps/plannedPart";
+import { useTextContext } from "../../../common/steps/useTextContext";
+import { useOpenPart } from "../../../context/part/OpenPartProvider";
+import { toStoredSteps, type PartSequence } from "../../../context/part/sequenceRecords";
+import { usePlannedPart } from "../../../context/part/usePlannedPart";
+import { getPreviousTexts, haveValuesChanged } from "../changedValues";
+import { ConfirmToolsDialog } from "../components/ConfirmToolsDialog";
+import { LengthDialog } from "../components/LengthDialog";
+import { ProgramCards } from "../components/ProgramCards";
+import { ProgramSummary } from "../components/ProgramSummary";
+import { ProgramTable } from "../components/ProgramTable";
+import { TestBendDialog } from "../components/TestBendDialog";
+import { useToolConfirmations } from "../hooks/useToolConfirmations";
+import { createProgram, getCells } from "../program";
+import { useProgramStyles } from "../styles/useProgramStyles";
+
+type Props = { planned: PlannedPart; sequence: PartSequence; onOpenSequence: () => void };
+
+function ProgramView({ planned, sequence, onOpenSequence }: Props): ReactNode {
+  const context = useTextContext();
+  const { t } = context;
+  const styles = useProgramStyles();
+  const { isPhone } = useLayout();
+  const { saveSequence } = useOpenPart();
+  const [dialog, setDialog] = useState<"testBend" | "length" | "tools" | null>(null);
+  const {
+    input: { machine },
+    plan,
+    steps,
+  } = planned;
+  const unconfirmedStep = steps.find(useToolConfirmations(machine).needsConfirmation);
+  // One column never mixes the two scales.
+  const reference = unconfirmedStep ? undefined : machine.ramReference;
+  const program = createProgram(planned, reference, context);
+  const { isCorrected, ...depthStatus } = program.depthStatus;
+  const Steps = isPhone ? ProgramCards : ProgramTable;
+  const rows = steps.map((step, index) => ({
+    step,
+    description: program.rows[index],
+    cells: getCells(program.rows[index], index, t),
+    previousTexts: getPreviousTexts(step, sequence.steps[index], machine, reference, context),
+  }));
+
+  function saveCorrection(stepIndex: number, correctionMm?: number): void {
+    saveSequence({
+      ...sequence,
+      steps: setBackgaugeCorrection(sequence.steps, stepIndex, correctionMm),
+    });
+  }
+
+  return (
+    <Screen hasPadding={false}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <ProgramSummary planned={planned} program={program} />
+        {program.error && (
+          <Notice
+            tone="error"
+            {...program.error}
+            action={{ label: t("program.invalid.action"), onPress: onOpenSequence }}
+          />
+        )}
+        {haveValuesChanged(steps, sequence.steps) && (
+          <Notice
+            tone="info"
+            title={t("program.changed.title")}
+            message={t("program.changed.message")}
+            action={{
+              label: t("program.changed.accept"),
+              onPress: () => saveSequence({ ...sequence, ...toStoredSteps(plan) }),
+            }}
+          />
+        )}
+        {unconfirmedStep && (
+          <Notice
+            tone="warning"
+            message={t("program.confirmTools.notice", {
+              punch: unconfirmedStep.punch.name,
+              die: unconfirmedStep.die.name,
+            })}
+            action={{ label: t("program.confirmTools.action"), onPress: () => setDialog("tools") }}
+          />
+        )}
+        <Steps program={program} rows={rows} />
+        <View style={styles.footer}>
+          <Notice
+            tone={isCorrected ? "success" : "warning"}
+            icon="angle-acute"
+            {...depthStatus}
+            action={{ label: t("program.testBend.action"), onPress: () => setDialog("testBend") }}
+            style={styles.depthNotice}
+          />
+          <Button
+            variant="neutral"
+            icon="ruler"
+            label={t("program.length.action")}
+            onPress={() => setDialog("length")}
+          />
+        </View>
+      </ScrollView>
+      {dialog === "testBend" && (
+        <TestBendDialog
+          planned={planned}
+          initialStepIndex={Math.max(
+            steps.findIndex(({ testBendCount }) => testBendCount === 0),
+            0,
+          )}
+          getReference={() => reference}
+          onDismiss={() => setDialog(null)}
+        />
+      )}
+      {dialog === "length" && (
+        <LengthDialog
+          planned={planned}
+          initialStepIndex={0}
+          onSave={saveCorrection}
+          onDismiss={() => setDialog(null)}
+        />
+      )}
+      {dialog === "tools" && unconfirmedStep && (
+        <ConfirmToolsDialog
+          step={unconfirmedStep}
+          machine={machine}
+          onDismiss={() => setDialog(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function ProgramScreen({ navigation }: PartScreenProps<"Program">): ReactNode {
+  const { activeSequence } = useOpenPart();
+  const { planned } = usePlannedPart();
+
+  function openSequence(): void {
+    navigation.popTo("Sequence");
+  }
+
+  if (!activeSequence || !planned?.steps.length)
+    return <NotPlannedState planned={planned} onOpenSequence={openSequence} />;
+  // A synced change of the steps or of the Y reference closes a dialog that was about the old ones.
+  const key = JSON.stringify([
+    planned.steps.map(({ bendIndex, gaugeSide, punchId, dieId }) => [
+      bendIndex,
+      gaugeSide,
+      punchId,
+      dieId,
+    ]),
+    planned.input.machine.ramReference,
+  ]);
+  return (
+    <ProgramView
+      key={key}
+      planned={planned}
+      sequence={activeSequence}
+      onOpenSequence={openSequence}
+    />
+  );
 }

@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Text, type TextVariant } from "../../../common/components/Text";
+import type { StepDescription } from "../../../common/steps/describeStep";
+import type { PlannedStep } from "../../../common/steps/plannedPart";
+import type { Cell, Column } from "../program";
+
+const COLUMN_VARIANTS: Partial<Record<Column, TextVariant>> = {
+  angle: "titleLarge",
+  depth: "displaySmall",
+  backgauge: "displaySmall",
+  r: "titleLarge",
+};
+/** A longer value takes a smaller size, so that it never wraps. */
+const MAX_LARGE_VALUE_LENGTH = 6;
+
+export type TableRow = {
+  step: PlannedStep;
+  description: StepDescription;
+  cells: Record<Column, Cell>;
+  previousTexts: Partial<Record<Column, string>>;
+};
+
+export function ProgramCell({ row, column }: { row: TableRow; column: Column }): ReactNode {
+  const { t } = useTranslation();
+  const { text, notes } = row.cells[column];
+  const previousText = row.previousTexts[column];
+  const variant = COLUMN_VARIANTS[column];
+  if (!variant)
+    return (
+      <Text variant="bodyLarge" numberOfLines={3}>
+        {text}
+      </Text>
+    );
+
+  const isTooLong = variant === "displaySmall" && text.length > MAX_LARGE_VALUE_LENGTH;
+  return (
+    <>
+      <Text isNumeric variant={isTooLong ? "headlineLarge" : variant} maxFontSizeMultiplier={1}>
+        {text}
+      </Text>
+      {previousText !== undefined && (
+        <Text variant="labelMedium" color="onInfoContainer">
+          {t("program.changed.previous", { value: previousText })}
+        </Text>
+      )}
+      {notes.map((note) => (
+        <Text
+          key={note}
+          variant="labelMedium"
+          color={note === row.description.retract ? "warning" : "secondaryText"}
+        >
+          {note}
+        </Text>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { analyzePart, isError } from "@bendline/bending";
+import { useMemo, useState, type PropsWithChildren, type ReactNode } from "react";
+import { View } from "react-native";
+import { z } from "zod";
+
+import { Button } from "../../../common/components/Button";
+import { Notice } from "../../../common/components/Notice";
+import { Section } from "../../../common/components/Section";
+import { FormScrollView } from "../../../common/fields/FormScrollView";
+import { Keypad } from "../../../common/fields/Keypad";
+import { NumberField } from "../../../common/fields/NumberField";
+import { useDelayedFlag } from "../../../common/hooks/useDelayedFlag";
+import { createPlannedPart, type PlannedPart } from "../../../common/steps/plannedPart";
+import { useTextContext } from "../../../common/steps/useTextContext";
+import { TYPING_DELAY_MS } from "../../../common/theme/metrics";
+import { COUNT } from "../../../common/units/quantities";
+import { BlankField } from "../../../context/part/BlankField";
+import { useOpenPart } from "../../../context/part/OpenPartProvider";
+import { blankLengthSchema } from "../../../context/part/partSchema";
+import { useRunStyles } from "../styles/useRunStyles";
+import { createSnapshot, describeFirstError, type Run } from "./run";
+
+const pieceCountSchema = z.int().min(1).max(99_999).nullable();
+
+type Props = PropsWithChildren<{
+  planned: PlannedPart;
+  sequenceId: string;
+  onStart: (run: Run) => void;
+}>;
+
+/** Confirms the blank. `children` is a notice above the form. */
+export function RunStart({ planned: saved, sequenceId, onStart, children }: Props): ReactNode {
+  const context = useTextContext();
+  const { t } = context;
+  const styles = useRunStyles();
+  const { editContent, commitContent } = useOpenPart();
+  const savedBlankMm = saved.input.part.blankLengthMm ?? null;
+  const [blankLengthMm, setBlankLengthMm] = useState(savedBlankMm);
+  const [pieceCount, setPieceCount] = useState<number | null>(null);
+  const { success: isBlankValid, data: validBlankMm } = blankLengthSchema.safeParse(blankLengthMm);
+
+  const planned = useMemo(() => {
+    const part = { ...saved.input.part, blankLengthMm: validBlankMm ?? undefined };
+    return createPlannedPart({ ...saved.input, part }, saved.steps);
+  }, [saved, validBlankMm]);
+  const analysis = analyzePart(planned.input, planned.steps);
+  const isAdjustable = !analysis.adjustment.issues.some(isError);
+  const isPlanErrorShown = useDelayedFlag(isAdjustable && !planned.plan.isValid, TYPING_DELAY_MS);
+  const isCountValid = pieceCountSchema.safeParse(pieceCount).success;
+
+  function startRun(): void {
+    if (blankLengthMm !== savedBlankMm) {
+      editContent(() => ({ blankLengthMm }));
+      commitContent();
+    }
+    const progress = {
+      stepIndex: 0,
+      stepCount: planned.steps.length,
+      completedPieceCount: 0,
+      pieceCount,
+    };
+    onStart({ ...createSnapshot(sequenceId, planned), progress });
+  }
+
+  return (
+    <View style={[styles.fill, styles.start]}>
+      <View style={styles.startForm}>
+        <FormScrollView contentContainerStyle={styles.startContent}>
+          {children}
+          <Section title={t("run.start.title")} description={t("run.start.description")}>
+            <BlankField value={blankLengthMm} analysis={analysis} onChange={setBlankLengthMm} />
+            {isPlanErrorShown && (
+              <Notice
+                tone="error"
+                title={t("run.start.invalidBlank")}
+                message={describeFirstError(planned, context)}
+              />
+            )}
+            <NumberField
+              label={t("run.start.pieceCount")}
+              quantity={COUNT}
+              value={pieceCount}
+              error={isCountValid ? undefined : t("run.start.pieceCountRange")}
+              onChange={(value) => setPieceCount(value)}
+              style={styles.countField}
+            />
+          </Section>
+        </FormScrollView>
+        <Button
+          icon="play"
+          label={t("run.start.action")}
+          isDisabled={!(isBlankValid && isAdjustable && planned.plan.isValid && isCountValid)}
+          onPress={startRun}
+        />
+      </View>
+      <Keypad style={styles.startKeypad} />
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import { createStylesHook } from "../../../common/theme/createStylesHook";
+import { FIELD_RADIUS } from "../../../common/theme/metrics";
+
+export const useRunStyles = createStylesHook(({ palette, gutter, isPhone, isSideBySide }) => {
+  const gap = isPhone ? 8 : 12;
+  return {
+    fill: { flex: 1 },
+    start: {
+      flexDirection: isSideBySide ? "row" : "column",
+      justifyContent: "center",
+      gap: gutter,
+    },
+    startForm: { flex: 1, gap, ...(isSideBySide && { maxWidth: 620 }) },
+    startContent: { gap },
+    startKeypad: isSideBySide ? { width: isPhone ? 320 : 440, alignSelf: "flex-end" } : {},
+    countField: { marginTop: 6 },
+    screen: { gap },
+    columns: {
+      flexGrow: 1,
+      flexDirection: isSideBySide ? "row" : "column",
+      gap: isSideBySide ? gutter : gap,
+    },
+    drawingColumn: { flexGrow: 1.15, flexBasis: isSideBySide ? 0 : "auto", gap },
+    valueColumn: { flexGrow: isSideBySide ? 1 : 0, flexBasis: isSideBySide ? 0 : "auto", gap },
+    drawing: { flexGrow: 1, minHeight: 130 },
+    axis: { flexGrow: 1 },
+    banner: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: 12,
+      paddingHorizontal: 16,
+      paddingVertical: isPhone ? 6 : 12,
+      borderRadius: FIELD_RADIUS,
+      backgroundColor: palette.neutralContainer,
+    },
+    handlingBanner: { backgroundColor: palette.primaryContainer },
+    details: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: isPhone ? 16 : 32,
+      paddingHorizontal: 16,
+      paddingVertical: isPhone ? 6 : 12,
+    },
+    tools: { flex: 1, alignItems: "flex-end" },
+    buttons: { flexDirection: "row", gap },
+    footer: {
+      flexDirection: isSideBySide ? "row" : "column",
+      alignItems: isSideBySide ? "center" : "stretch",
+      gap: isSideBySide ? gutter : gap,
+    },
+    correctionButtons: { flexGrow: isSideBySide ? 1.15 : 0, flexBasis: isSideBySide ? 0 : "auto" },
+    stepButtons: { flexGrow: isSideBySide ? 1 : 0, flexBasis: isSideBySide ? 0 : "auto" },
+    nextButton: {
+      flex: 1,
+      alignItems: "center",
+      justifyContent: "center",
+      borderRadius: FIELD_RADIUS,
+      backgroundColor: palette.primary,
+    },
+  };
+});
