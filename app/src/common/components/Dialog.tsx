@@ -13,6 +13,8 @@ import { CARD_BORDER_WIDTH } from "../theme/metrics";
 import { Button, type ButtonProps } from "./Button";
 import { Text } from "./Text";
 
+const SIDE_KEYPAD_WIDTH = 340;
+
 type Props = PropsWithChildren<{
   title: string;
   /** Left to right; the main action is last. */

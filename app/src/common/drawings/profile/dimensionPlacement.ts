@@ -1,7 +1,8 @@
-import type { Point } from "@bendline/bending";
+import type { PartDrawing, Point } from "@bendline/bending";
 
 import type { Size } from "../../layout/useMeasuredSize";
 import { calculateMidpoint, translatePoint } from "../polyline";
+import { projectPoint, projectPoints, type Viewport } from "../viewport";
 import type { LabelBox, LabelLayout } from "./labelLayout";
 
 const EXTENSION_OVERSHOOT = 7;
@@ -20,6 +21,26 @@ type DimensionPlacement = { box: LabelBox; lines: Point[][] };
 
 function projectOnto(point: Point, axis: Point): number {
   return point.x * axis.x + point.y * axis.y;
+}
+
+export function projectDimension(
+  drawing: PartDrawing,
+  flangeIndex: number,
+  viewport: Viewport,
+): ProjectedDimension {
+  const { start, end, normal } = drawing.dimensions[flangeIndex];
+  const { minX, minY, maxX, maxY } = drawing.bounds;
+  const center = calculateMidpoint({ x: minX, y: minY }, { x: maxX, y: maxY });
+  // A flange between opposed bends has no outside, so it takes the side away from the centre.
+  const hasOpposedBends =
+    projectOnto(drawing.bendMarkers.at(flangeIndex)?.normal ?? normal, normal) < 0;
+  const sign = hasOpposedBends && projectOnto(center, normal) > projectOnto(start, normal) ? -1 : 1;
+  return {
+    start: projectPoint(start, viewport),
+    end: projectPoint(end, viewport),
+    normal: { x: sign * normal.x, y: -sign * normal.y },
+    flangeOutline: projectPoints(drawing.flangeOutlines[flangeIndex], viewport),
+  };
 }
 
 /** How far a box of `size` reaches from its centre along the unit vector `axis`. */

@@ -9,7 +9,12 @@ import { createChip, createLabel, estimateTextWidth, measureChip } from "../labe
 import { calculateDistance, translatePoint } from "../polyline";
 import { buildPolygonPath, buildPolylinePath, type Shape } from "../shapes";
 import { fitViewport, projectPoint, projectPoints, type Viewport } from "../viewport";
-import { calculateReach, positionOnDimensionLine, positionWithLeader } from "./dimensionPlacement";
+import {
+  calculateReach,
+  positionOnDimensionLine,
+  positionWithLeader,
+  projectDimension,
+} from "./dimensionPlacement";
 import { createLabelLayout, type LabelBox } from "./labelLayout";
 
 const MIN_REGULAR_CANVAS = { width: 560, height: 320 };
@@ -83,12 +88,7 @@ export function buildDimensionedProfile(
     viewport.scale;
   const layout = createLabelLayout(size, projectPoints(drawing.centerLine, viewport), thickness);
 
-  const projected = drawing.dimensions.map(({ start, end, normal }, index) => ({
-    start: projectPoint(start, viewport),
-    end: projectPoint(end, viewport),
-    normal: { x: normal.x, y: -normal.y },
-    flangeOutline: projectPoints(drawing.flangeOutlines[index], viewport),
-  }));
+  const projected = dimensions.map((_, index) => projectDimension(drawing, index, viewport));
   const placements = projected
     .map((dimension, index) => positionOnDimensionLine(dimension, labelSizes[index], gap, layout))
     .map(

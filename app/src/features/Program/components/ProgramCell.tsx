@@ -1,10 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Text, type TextVariant } from "../../../common/components/Text";
 import type { StepDescription } from "../../../common/steps/describeStep";
 import type { PlannedStep } from "../../../common/steps/plannedPart";
 import type { Cell, Column } from "../program";
+import { useProgramTableStyles } from "../styles/useProgramTableStyles";
 
 const COLUMN_VARIANTS: Partial<Record<Column, TextVariant>> = {
   angle: "titleLarge",
@@ -24,22 +26,24 @@ export type TableRow = {
 
 export function ProgramCell({ row, column }: { row: TableRow; column: Column }): ReactNode {
   const { t } = useTranslation();
+  const styles = useProgramTableStyles();
   const { text, notes } = row.cells[column];
   const previousText = row.previousTexts[column];
   const variant = COLUMN_VARIANTS[column];
-  if (!variant)
-    return (
-      <Text variant="bodyLarge" numberOfLines={3}>
-        {text}
-      </Text>
-    );
-
   const isTooLong = variant === "displaySmall" && text.length > MAX_LARGE_VALUE_LENGTH;
   return (
     <>
-      <Text isNumeric variant={isTooLong ? "headlineLarge" : variant} maxFontSizeMultiplier={1}>
-        {text}
-      </Text>
+      <View style={styles.value}>
+        {variant ? (
+          <Text isNumeric variant={isTooLong ? "headlineLarge" : variant} maxFontSizeMultiplier={1}>
+            {text}
+          </Text>
+        ) : (
+          <Text variant="bodyLarge" numberOfLines={3}>
+            {text}
+          </Text>
+        )}
+      </View>
       {previousText !== undefined && (
         <Text variant="labelMedium" color="onInfoContainer">
           {t("program.changed.previous", { value: previousText })}

@@ -11,10 +11,10 @@ import { COLUMNS } from "../../../common/steps/columns";
 import { IssueList } from "../../../common/steps/IssueList";
 import { hasStepError } from "../../../common/steps/plannedPart";
 import type { Column, Program } from "../program";
-import { useProgramTableStyles } from "../styles/useProgramTableStyles";
+import { ROW_CONTENT_HEIGHT, useProgramTableStyles } from "../styles/useProgramTableStyles";
 import { ProgramCell, type TableRow } from "./ProgramCell";
 
-const THUMBNAIL_SIZE = { width: 104, height: 80 };
+const THUMBNAIL_SIZE = { width: 104, height: ROW_CONTENT_HEIGHT };
 
 export function ProgramTable({ program, rows }: { program: Program; rows: TableRow[] }): ReactNode {
   const styles = useProgramTableStyles();
@@ -23,7 +23,11 @@ export function ProgramTable({ program, rows }: { program: Program; rows: TableR
   function renderCell(row: TableRow, index: number, column: Column): ReactNode {
     const { handling } = row.description;
     if (column === "flip" && handling)
-      return <Badge label={handling.label} icon={isWide ? handling.icon : undefined} />;
+      return (
+        <View style={styles.value}>
+          <Badge label={handling.label} icon={isWide ? handling.icon : undefined} />
+        </View>
+      );
     if (column !== "step") return <ProgramCell row={row} column={column} />;
     return (
       <>
@@ -66,7 +70,11 @@ export function ProgramTable({ program, rows }: { program: Program; rows: TableR
         >
           <View style={styles.cells}>
             {COLUMNS.map((column) => (
-              <View key={column} role="cell" style={styles[column]}>
+              <View
+                key={column}
+                role="cell"
+                style={[styles[column], column === "step" ? styles.stepCell : styles.cell]}
+              >
                 {renderCell(row, index, column)}
               </View>
             ))}

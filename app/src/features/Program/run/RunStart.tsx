@@ -6,14 +6,19 @@ import { z } from "zod";
 import { Button } from "../../../common/components/Button";
 import { Notice } from "../../../common/components/Notice";
 import { Section } from "../../../common/components/Section";
+import { DrawingCanvas } from "../../../common/drawings/DrawingCanvas";
+import { buildDimensionedProfile } from "../../../common/drawings/profile/dimensionedProfile";
+import { ShapesSvg } from "../../../common/drawings/ShapesSvg";
 import { FormScrollView } from "../../../common/fields/FormScrollView";
 import { Keypad } from "../../../common/fields/Keypad";
 import { NumberField } from "../../../common/fields/NumberField";
 import { useDelayedFlag } from "../../../common/hooks/useDelayedFlag";
+import { useLayout } from "../../../common/layout/LayoutProvider";
 import { createPlannedPart, type PlannedPart } from "../../../common/steps/plannedPart";
 import { useTextContext } from "../../../common/steps/useTextContext";
 import { TYPING_DELAY_MS } from "../../../common/theme/metrics";
-import { COUNT } from "../../../common/units/quantities";
+import { COUNT, LENGTH } from "../../../common/units/quantities";
+import { createAdjustedProfile } from "../../../context/part/adjustedProfile";
 import { BlankField } from "../../../context/part/BlankField";
 import { useOpenPart } from "../../../context/part/OpenPartProvider";
 import { blankLengthSchema } from "../../../context/part/partSchema";
@@ -33,6 +38,7 @@ export function RunStart({ planned: saved, sequenceId, onStart, children }: Prop
   const context = useTextContext();
   const { t } = context;
   const styles = useRunStyles();
+  const { isSideBySide } = useLayout();
   const { editContent, commitContent } = useOpenPart();
   const savedBlankMm = saved.input.part.blankLengthMm ?? null;
   const [blankLengthMm, setBlankLengthMm] = useState(savedBlankMm);
@@ -62,8 +68,26 @@ export function RunStart({ planned: saved, sequenceId, onStart, children }: Prop
     onStart({ ...createSnapshot(sequenceId, planned), progress });
   }
 
+  const profile = createAdjustedProfile(
+    planned.input,
+    planned.steps,
+    LENGTH[context.lengthUnit],
+    t,
+  );
+  const drawing = (
+    <DrawingCanvas label={t("adjust.drawing")} style={styles.drawing}>
+      {(size) => <ShapesSvg size={size} shapes={buildDimensionedProfile(profile, size).shapes} />}
+    </DrawingCanvas>
+  );
+
   return (
-    <View style={[styles.fill, styles.start]}>
+    <View style={styles.start}>
+      {isSideBySide && (
+        <View style={styles.startDrawingColumn}>
+          {drawing}
+          <Keypad />
+        </View>
+      )}
       <View style={styles.startForm}>
         <FormScrollView contentContainerStyle={styles.startContent}>
           {children}
@@ -85,6 +109,7 @@ export function RunStart({ planned: saved, sequenceId, onStart, children }: Prop
               style={styles.countField}
             />
           </Section>
+          {!isSideBySide && drawing}
         </FormScrollView>
         <Button
           icon="play"
@@ -93,7 +118,7 @@ export function RunStart({ planned: saved, sequenceId, onStart, children }: Prop
           onPress={startRun}
         />
       </View>
-      <Keypad style={styles.startKeypad} />
+      {!isSideBySide && <Keypad />}
     </View>
   );
 }

@@ -5,14 +5,11 @@ export const useRunStyles = createStylesHook(({ palette, gutter, isPhone, isSide
   const gap = isPhone ? 8 : 12;
   return {
     fill: { flex: 1 },
-    start: {
-      flexDirection: isSideBySide ? "row" : "column",
-      justifyContent: "center",
-      gap: gutter,
-    },
-    startForm: { flex: 1, gap, ...(isSideBySide && { maxWidth: 620 }) },
+    start: { flex: 1, flexDirection: isSideBySide ? "row" : "column", gap: gutter },
+    startDrawingColumn: { flex: 1, gap },
+    startForm: { flex: 1, gap, ...(isSideBySide && { maxWidth: 472 }) },
     startContent: { gap },
-    startKeypad: isSideBySide ? { width: isPhone ? 320 : 440, alignSelf: "flex-end" } : {},
+
     countField: { marginTop: 6 },
     screen: { gap },
     columns: {
@@ -22,7 +19,7 @@ export const useRunStyles = createStylesHook(({ palette, gutter, isPhone, isSide
     },
     drawingColumn: { flexGrow: 1.15, flexBasis: isSideBySide ? 0 : "auto", gap },
     valueColumn: { flexGrow: isSideBySide ? 1 : 0, flexBasis: isSideBySide ? 0 : "auto", gap },
-    drawing: { flexGrow: 1, minHeight: 130 },
+    drawing: { flexGrow: 1, minHeight: isSideBySide ? 0 : 130 },
     axis: { flexGrow: 1 },
     banner: {
       flexDirection: "row",

@@ -1,5 +1,5 @@
 import { memo, type PropsWithChildren, type ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, View } from "react-native";
 import Sortable from "react-native-sortables";
 
 import { Badge } from "../../../common/components/Badge";
@@ -73,76 +73,79 @@ export const StepRow = memo(function StepRow({
   );
 
   return (
-    <Card
-      hasPadding={false}
-      isSelected={isSelected}
-      hasError={hasStepError(step)}
-      style={styles.card}
-    >
+    <Card hasPadding={false} isSelected={isSelected} hasError={hasStepError(step)}>
       <Pressable
-        role="button"
-        aria-label={t("sequence.selectStep", { number, bendNumber: step.bendIndex + 1 })}
-        aria-selected={isSelected}
+        accessible={false}
+        tabIndex={-1}
         onPress={() => onSelect(step.bendIndex)}
-        style={StyleSheet.absoluteFill}
-      />
-      <View style={styles.main}>
-        <View style={styles.handleCell}>
-          <Sortable.Handle>
-            <View aria-label={t("sequence.dragStep", { number })} style={styles.handle}>
-              <Icon name="drag" size={26} color="secondaryText" />
-            </View>
-          </Sortable.Handle>
-        </View>
-        <StepThumbnail step={step} size={isPhone ? PHONE_THUMBNAIL_SIZE : THUMBNAIL_SIZE} />
-        <View style={styles.details}>
-          <View style={styles.title}>
-            <Text variant="titleLarge" color={isSelected ? "primary" : "text"}>
-              {t("steps.step", { number })}
-            </Text>
-            <Text variant={isPhone ? "bodySmall" : "bodyMedium"} color="secondaryText">
-              {joinDetails(
-                t("steps.bend", { number: step.bendIndex + 1 }),
-                formatExactQuantity(step.bendAngleDeg, ANGLE),
-              )}
-            </Text>
+        style={styles.card}
+      >
+        <View style={styles.main}>
+          <View style={styles.handleCell}>
+            <Sortable.Handle>
+              <View aria-label={t("sequence.dragStep", { number })} style={styles.handle}>
+                <Icon name="drag" size={26} color="secondaryText" />
+              </View>
+            </Sortable.Handle>
           </View>
-          {!isPhone && toolButtons}
-        </View>
-        <View style={styles.values}>
-          {AXES.map((axis) => (
-            <View
-              key={axis}
-              accessible
-              aria-label={t(`steps.${axis}Value`, { value: description[axis].text })}
-              style={styles.value}
-            >
-              <Text variant="bodySmall" color="secondaryText">
-                {t(`steps.axes.${axis}`)}
+          <Pressable
+            role="button"
+            aria-label={t("sequence.selectStep", { number, bendNumber: step.bendIndex + 1 })}
+            aria-selected={isSelected}
+            onPress={() => onSelect(step.bendIndex)}
+          >
+            <StepThumbnail step={step} size={isPhone ? PHONE_THUMBNAIL_SIZE : THUMBNAIL_SIZE} />
+          </Pressable>
+          <View style={styles.details}>
+            <View style={styles.title}>
+              <Text variant="titleLarge" color={isSelected ? "primary" : "text"}>
+                {t("steps.step", { number })}
               </Text>
-              <Text isNumeric variant={isPhone ? "titleLarge" : "headlineSmall"}>
-                {description[axis].text}
+              <Text variant={isPhone ? "bodySmall" : "bodyMedium"} color="secondaryText">
+                {joinDetails(
+                  t("steps.bend", { number: step.bendIndex + 1 }),
+                  formatExactQuantity(step.bendAngleDeg, ANGLE),
+                )}
               </Text>
+              {!isPhone && handling && <Badge {...handling} />}
             </View>
-          ))}
+            {!isPhone && toolButtons}
+          </View>
+          <View style={styles.values}>
+            {AXES.map((axis) => (
+              <View
+                key={axis}
+                accessible
+                aria-label={t(`steps.${axis}Value`, { value: description[axis].text })}
+                style={styles.value}
+              >
+                <Text variant="bodySmall" color="secondaryText">
+                  {t(`steps.axes.${axis}`)}
+                </Text>
+                <Text isNumeric variant={isPhone ? "titleLarge" : "headlineSmall"}>
+                  {description[axis].text}
+                </Text>
+              </View>
+            ))}
+          </View>
         </View>
-      </View>
-      {isPhone && toolButtons}
-      {(handling || step.hasToolChange || retract !== undefined) && (
-        <View style={styles.badges}>
-          {handling && <Badge {...handling} />}
-          {step.hasToolChange && <Badge tone="info" icon="tools" label={t("steps.toolChange")} />}
-          {retract !== undefined && (
-            <Badge tone="warning" icon="arrow-expand-right" label={retract} />
-          )}
-        </View>
-      )}
-      {issues.length > 0 && (
-        <View style={styles.issues}>
-          <IssueList issues={issues} />
-        </View>
-      )}
-      {children}
+        {isPhone && toolButtons}
+        {((isPhone && handling) || step.hasToolChange || retract !== undefined) && (
+          <View style={styles.badges}>
+            {isPhone && handling && <Badge {...handling} />}
+            {step.hasToolChange && <Badge tone="info" icon="tools" label={t("steps.toolChange")} />}
+            {retract !== undefined && (
+              <Badge tone="warning" icon="arrow-expand-right" label={retract} />
+            )}
+          </View>
+        )}
+        {issues.length > 0 && (
+          <View style={styles.issues}>
+            <IssueList issues={issues} />
+          </View>
+        )}
+        {children}
+      </Pressable>
     </Card>
   );
 });

@@ -34,7 +34,7 @@ export function ToolGrid({
     const name = isReversed ? t("steps.reversedPunch", { name: tool.name }) : tool.name;
     return (
       <View key={tool.id} style={styles.toolCell}>
-        <Card hasPadding={false} isSelected={isSelected}>
+        <Card hasPadding={false} isSelected={isSelected} style={styles.toolCard}>
           <TouchableRipple
             role={role}
             aria-checked={isSelected}

@@ -37,7 +37,8 @@ export const useSequenceStyles = createStylesHook(({ palette, gutter, isPhone, i
   fullWidth: { width: "100%" },
   toolGrid: { flexDirection: "row", flexWrap: "wrap", margin: -4 },
   toolCell: { width: isPhone && !isSideBySide ? "50%" : "20%", padding: 4 },
-  toolContent: { padding: 6, gap: 4 },
-  toolDrawing: { height: 76 },
+  toolCard: { flexGrow: 1 },
+  toolContent: { flexGrow: 1, padding: 6, gap: 4 },
+  toolDrawing: { height: 96 },
   toolStatus: { flexDirection: "row", alignItems: "center", gap: 4, minHeight: 18 },
 }));

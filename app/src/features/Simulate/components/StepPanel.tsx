@@ -28,7 +28,7 @@ export const StepPanel = memo(function StepPanel({
   const step = steps[stepIndex];
   const { depth, backgauge, gaugeHeight, angle, punch, die, handling, retract, issues } =
     describeStep(step, input.machine, context);
-  const fontSize = isPhone ? 28 : 52;
+  const fontSize = isPhone ? 28 : 60;
 
   return (
     <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>

@@ -2,8 +2,9 @@ import { toInsideAngle } from "@bendline/bending";
 import { memo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { TouchableRipple } from "react-native-paper";
 
-import { Button } from "../../../common/components/Button";
+import { Icon } from "../../../common/components/Icon";
 import { IndexBadge } from "../../../common/components/IndexBadge";
 import { Text } from "../../../common/components/Text";
 import { isValidBendAngle } from "../../../common/drawings/profile/roughProfile";
@@ -55,6 +56,7 @@ export const FlangeRow = memo(function FlangeRow({
 
   const { lengthMm, bendAngleDeg, direction } = flange;
   const number = index + 1;
+  const directionText = t(`size.table.directions.${direction}`);
   // An empty length is an error only once the user has skipped it.
   const isLengthErrorShown = lengthMm !== null || (wasSelected && !isSelected);
   const message = lengthMessage ?? angleMessage;
@@ -114,17 +116,20 @@ export const FlangeRow = memo(function FlangeRow({
         </View>
         <View style={styles.directionCell}>
           {bendAngleDeg !== undefined && (
-            <Button
-              isCompact
-              variant="tonal"
-              icon={`arrow-${direction}`}
-              label={t(`size.table.directions.${direction}`)}
-              accessibilityLabel={t("size.table.directionLabel", {
-                number,
-                direction: t(`size.table.directions.${direction}`),
-              })}
+            <TouchableRipple
+              borderless
+              role="button"
+              aria-label={t("size.table.directionLabel", { number, direction: directionText })}
               onPress={() => onChange(index, { direction: direction === "up" ? "down" : "up" })}
-            />
+              style={styles.directionButton}
+            >
+              <>
+                <Icon name={`arrow-${direction}`} size={20} color="onPrimaryContainer" />
+                <Text variant="titleSmall" color="onPrimaryContainer">
+                  {directionText}
+                </Text>
+              </>
+            </TouchableRipple>
           )}
         </View>
       </View>

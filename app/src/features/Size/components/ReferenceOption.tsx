@@ -52,6 +52,7 @@ function buildExampleShapes(reference: LengthReference, isAcute: boolean, size: 
   ];
   const {
     outline,
+    flangeOutlines,
     dimensions: [{ start, end }],
   } = createPartDrawing({
     part: { ...EXAMPLE_SHEET, flanges },
@@ -65,9 +66,21 @@ function buildExampleShapes(reference: LengthReference, isAcute: boolean, size: 
     [start, { x: start.x, y: DIMENSION_Y_MM }, { x: end.x, y: DIMENSION_Y_MM }, end],
     viewport,
   );
+  // Corners 1 and 0 are where the outer faces of the two flanges meet the radius.
+  const faceExtensions =
+    reference === "outside"
+      ? projectPoints([flangeOutlines[0][1], end, flangeOutlines[1][0]], viewport)
+      : [];
   const { part, highlight } = DRAWING_PALETTE;
   return [
     { kind: "path", d: buildPolygonPath(projectPoints(outline, viewport)), fill: part },
+    {
+      kind: "path",
+      d: buildPolylinePath(faceExtensions),
+      stroke: part,
+      strokeWidth: 1.5,
+      strokeDasharray: "3 5",
+    },
     { kind: "path", d: buildPolylinePath(dimension), stroke: highlight, strokeWidth: 2.5 },
     { kind: "circle", cx: dimension[3].x, cy: dimension[3].y, r: 4.5, fill: highlight },
   ];

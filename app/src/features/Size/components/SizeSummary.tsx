@@ -60,6 +60,7 @@ function BendStatistics({
       <Statistic
         label={t(`size.summary.dieSources.${dieSource}`)}
         value={t("size.summary.opening", { opening: openings.join("/") })}
+        suffix={length.symbol}
       />
       <Statistic
         label={t("size.summary.force")}

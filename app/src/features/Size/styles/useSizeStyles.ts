@@ -1,5 +1,5 @@
 import { createStylesHook } from "../../../common/theme/createStylesHook";
-import { CARD_RADIUS } from "../../../common/theme/metrics";
+import { CARD_RADIUS, FIELD_RADIUS, MIN_TOUCH_SIZE } from "../../../common/theme/metrics";
 
 export const useSizeStyles = createStylesHook(({ palette, gutter, isPhone, isSideBySide }) => ({
   screen: { flexDirection: isSideBySide ? "row" : "column", gap: isPhone ? 8 : gutter },
@@ -42,7 +42,16 @@ export const useSizeStyles = createStylesHook(({ palette, gutter, isPhone, isSid
   row: { flexDirection: "row", alignItems: "center", gap: isPhone ? 6 : 8 },
   lengthCell: { flex: 1 },
   angleCell: { flex: isPhone ? 0.72 : 1.25 },
-  directionCell: { width: 100 },
+  directionCell: { width: isPhone ? 88 : 96 },
+  directionButton: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 2,
+    minHeight: MIN_TOUCH_SIZE,
+    borderRadius: FIELD_RADIUS,
+    backgroundColor: palette.primaryContainer,
+  },
   referenceRow: {
     flexDirection: "row",
     alignItems: "center",
