@@ -1,7 +1,18 @@
 import type { Profile } from "@bendline/dev/demo/profiles";
+import type { Account } from "@bendline/dev/server/createShop";
 import { expect, type Page } from "@playwright/test";
 
-import { enterNumber, enterText, getButton, tapButton, tapMenuItem } from "./actions";
+import {
+  enterNumber,
+  enterText,
+  getButton,
+  goToStep,
+  openPart,
+  signIn,
+  tapButton,
+  tapMenuItem,
+} from "./actions";
+import type { Device } from "./fixtures";
 import { dragByTouch, getCenter } from "./gestures";
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
@@ -90,4 +101,42 @@ export async function swipePart(page: Page, name: string) {
 export async function pickTool(page: Page, buttonName: RegExp, toolName: RegExp) {
   await tapButton(page, buttonName);
   await page.getByRole("radio", { name: toolName }).tap();
+}
+
+export async function openStep(page: Page, member: Account, partName: string, step: string) {
+  await signIn(page, member);
+  await openPart(page, partName);
+  await goToStep(page, step);
+}
+
+/** Waits until `partName` has synced to the device, then cuts its connection. */
+export async function signInAndDisconnect(
+  { page, network }: Device,
+  member: Account,
+  partName: string,
+) {
+  await signIn(page, member);
+  await expect(getButton(page, `Open ${partName}`)).toBeVisible();
+  network.disconnect();
+}
+
+/** The angle between the first and the last flange of the simulated sheet, in whole degrees. */
+export async function measureSimulatedTurn(page: Page) {
+  const path = await page.getByTestId("simulatedSheet").getAttribute("d");
+  const points = path
+    .slice(1)
+    .split("L")
+    .map((pair) => pair.split(" ").map(Number));
+  const [firstRad, lastRad] = [points.slice(0, 2), points.slice(-2)].map(([start, end]) =>
+    Math.atan2(end[1] - start[1], end[0] - start[0]),
+  );
+  return Math.round((Math.acos(Math.cos(lastRad - firstRad)) * 180) / Math.PI);
+}
+
+/** In a browser, printing opens the sheet in a new tab. */
+export async function openSetupSheet(page: Page) {
+  const popup = page.waitForEvent("popup");
+  await tapButton(page, "Setup sheet");
+  await tapMenuItem(page, "Print");
+  return popup;
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
+
 import { Icon, type IconName } from "../common/components/Icon";
 import { OptionsMenu, type MenuOption } from "../common/components/OptionsMenu";
 import { Text } from "../common/components/Text";
@@ -72,7 +73,8 @@ export function StepMenu({
             >
               {partName}
             </Text>
-            <Text variant="bodySmall" color="secondaryText">
+            <Text variant="bodySmall" color="secondaryText" style={styles.fixed}>
+              {" "}
               {DETAIL_SEPARATOR + position}
             </Text>
           </View>

@@ -5,6 +5,7 @@ export const usePartHeaderStyles = createStylesHook(({ palette, isPhone, gutter 
   row: { flexDirection: "row", alignItems: "center" },
   growing: { flex: 1 },
   shrinking: { flexShrink: 1 },
+  fixed: { flexShrink: 0 },
   titleArea: { flex: 1, minWidth: 110, alignItems: "flex-start" },
   title: {
     justifyContent: "center",

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { Button as PaperButton } from "react-native-paper";
+
 import { useDelayedFlag } from "../hooks/useDelayedFlag";
 import { CONTROL_HEIGHT, FIELD_RADIUS, MAX_FONT_SCALE, MIN_TOUCH_SIZE } from "../theme/metrics";
 import type { Palette } from "../theme/palette";
@@ -75,7 +76,7 @@ export function Button({
         isCompact ? styles.compactContent : styles.content,
         isIconTrailing && styles.reversedContent,
       ]}
-      labelStyle={isCompact ? TYPESCALE.labelLarge : TYPESCALE.titleMedium}
+      labelStyle={[isCompact ? TYPESCALE.labelLarge : TYPESCALE.titleMedium, styles.label]}
     >
       {label}
     </PaperButton>
@@ -86,5 +87,6 @@ const styles = StyleSheet.create({
   button: { borderRadius: FIELD_RADIUS, maxWidth: "100%" },
   content: { minHeight: CONTROL_HEIGHT, paddingHorizontal: 12 },
   compactContent: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 8 },
+  label: { flexShrink: 1 },
   reversedContent: { flexDirection: "row-reverse" },
 });

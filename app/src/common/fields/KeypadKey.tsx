@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { TouchableRipple } from "react-native-paper";
+
 import { Icon, type IconName } from "../components/Icon";
 import { Text } from "../components/Text";
 import { createStylesHook } from "../theme/createStylesHook";
@@ -64,5 +65,5 @@ const useStyles = createStylesHook(({ palette }) => ({
   },
   primaryKey: { backgroundColor: palette.primary },
   disabledKey: { opacity: 0.4 },
-  label: { textAlign: "center" },
+  label: { paddingHorizontal: 5, textAlign: "center" },
 }));

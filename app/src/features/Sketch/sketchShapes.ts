@@ -1,10 +1,13 @@
 import type { Point } from "@bendline/bending";
 
 import { createChip, measureChip } from "../../common/drawings/labels";
-import { advancePoint, calculateHeading, calculateMidpoint } from "../../common/drawings/polyline";
-import { createLabelLayout } from "../../common/drawings/profile/labelLayout";
+import {
+  advancePoint,
+  calculateDistance,
+  calculateHeading,
+  calculateMidpoint,
+} from "../../common/drawings/polyline";
 import { buildPolylinePath, type Shape } from "../../common/drawings/shapes";
-import type { Size } from "../../common/layout/useMeasuredSize";
 import { DRAWING_PALETTE } from "../../common/theme/palette";
 import { SNAP_ANGLE_DEG } from "./sketchEdits";
 
@@ -47,9 +50,7 @@ function createActiveShapes({ x, y }: Point, angleText?: string): Shape[] {
 function createLengthLabels(
   points: Point[],
   lengthTexts: readonly (string | undefined)[],
-  size: Size,
 ): Shape[] {
-  const layout = createLabelLayout(size, points, 2 * VERTEX_RADIUS + LINE_WIDTH);
   const style = {
     fontSize: LABEL_FONT_SIZE,
     fill: DRAWING_PALETTE.label,
@@ -57,9 +58,10 @@ function createLengthLabels(
   };
   return lengthTexts.flatMap((text, index) => {
     if (text === undefined) return [];
-    const center = calculateMidpoint(points[index], points[index + 1]);
-    const box = layout.reserveNearestBox({ ...measureChip(text, LABEL_FONT_SIZE), center }, 60);
-    return box ? createChip(text, box.center, style) : [];
+    const [start, end] = points.slice(index);
+    const doesLabelFit =
+      calculateDistance(start, end) > measureChip(text, LABEL_FONT_SIZE).width + VERTEX_RADIUS;
+    return doesLabelFit ? createChip(text, calculateMidpoint(start, end), style) : [];
   });
 }
 
@@ -67,7 +69,6 @@ function createLengthLabels(
 export function buildSketchShapes(
   points: Point[],
   lengthTexts: readonly (string | undefined)[],
-  size: Size,
   activeVertex?: ActiveVertex,
 ): Shape[] {
   if (points.length === 0) return [];
@@ -91,6 +92,6 @@ export function buildSketchShapes(
     })),
     ...(activeVertex
       ? createActiveShapes(points[activeVertex.index], activeVertex.angleText)
-      : createLengthLabels(points, lengthTexts, size)),
+      : createLengthLabels(points, lengthTexts)),
   ];
 }

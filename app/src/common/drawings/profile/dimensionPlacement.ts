@@ -44,7 +44,7 @@ export function projectDimension(
 }
 
 /** How far a box of `size` reaches from its centre along the unit vector `axis`. */
-export function calculateReach({ width, height }: Size, axis: Point): number {
+function calculateReach({ width, height }: Size, axis: Point): number {
   return (Math.abs(axis.x) * width + Math.abs(axis.y) * height) / 2;
 }
 

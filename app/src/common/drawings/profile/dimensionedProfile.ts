@@ -10,18 +10,19 @@ import { calculateDistance, translatePoint } from "../polyline";
 import { buildPolygonPath, buildPolylinePath, type Shape } from "../shapes";
 import { fitViewport, projectPoint, projectPoints, type Viewport } from "../viewport";
 import {
-  calculateReach,
   positionOnDimensionLine,
   positionWithLeader,
   projectDimension,
 } from "./dimensionPlacement";
-import { createLabelLayout, type LabelBox } from "./labelLayout";
+import { createLabelLayout, type LabelBox, type LabelLayout } from "./labelLayout";
 
 const MIN_REGULAR_CANVAS = { width: 560, height: 320 };
 const MAX_REGULAR_FLANGE_COUNT = 9;
 const REGULAR_METRICS = { fontSize: 17, bendFontSize: 14, gap: 22, margin: 24 };
 const COMPACT_METRICS = { fontSize: 13, bendFontSize: 11, gap: 9, margin: 8 };
-const MAX_BEND_LABEL_DISTANCE = 20;
+const MAX_BEND_LABEL_DISTANCE = 10;
+/** With less canvas width for each flange, dimension lines and bend labels would hide the part. */
+const MIN_WIDTH_PER_FLANGE = 50;
 
 export type DimensionedProfile = {
   drawing: PartDrawing;
@@ -63,13 +64,30 @@ function createSheetShapes(
   return [createPolygon(drawing.outline, palette.part), ...markedFlanges];
 }
 
+function createBendLabels(
+  { drawing, bendLabels }: DimensionedProfile,
+  viewport: Viewport,
+  layout: LabelLayout,
+  fontSize: number,
+  palette: DrawingPalette,
+): Shape[] {
+  return bendLabels.flatMap((text, index) => {
+    const { point, normal } = drawing.bendMarkers[index];
+    const labelSize = { width: estimateTextWidth(text, fontSize), height: fontSize };
+    const offset = { x: normal.x * (labelSize.width + fontSize), y: -normal.y * 2 * fontSize };
+    const center = translatePoint(projectPoint(point, viewport), offset, Math.SQRT1_2);
+    const box = layout.reserveNearestBox({ ...labelSize, center }, MAX_BEND_LABEL_DISTANCE);
+    return box ? createLabel(text, box.center, "middle", palette.secondaryText, fontSize) : [];
+  });
+}
+
 /** Draws the part to scale. No label overlaps another or the part. */
 export function buildDimensionedProfile(
   profile: DimensionedProfile,
   size: Size,
   palette: DrawingPalette = DRAWING_PALETTE,
 ): { shapes: Shape[]; labelBoxes: (LabelBox | undefined)[] } {
-  const { drawing, dimensions, bendLabels } = profile;
+  const { drawing, dimensions } = profile;
   const isRegular =
     size.width >= MIN_REGULAR_CANVAS.width &&
     size.height >= MIN_REGULAR_CANVAS.height &&
@@ -77,10 +95,11 @@ export function buildDimensionedProfile(
   const { fontSize, bendFontSize, gap, margin } = isRegular ? REGULAR_METRICS : COMPACT_METRICS;
   const labelSizes = dimensions.map(({ text }) => measureChip(text, fontSize));
   const typicalLabel = measureChip("000.00", fontSize);
+  const isCrowded = size.width / dimensions.length < MIN_WIDTH_PER_FLANGE;
   const viewport = fitViewport(
     drawing.bounds,
     size,
-    typicalLabel.width + gap + margin,
+    (isCrowded ? 0 : typicalLabel.width) + gap + margin,
     typicalLabel.height + gap + margin,
   );
   const thickness =
@@ -90,7 +109,9 @@ export function buildDimensionedProfile(
 
   const projected = dimensions.map((_, index) => projectDimension(drawing, index, viewport));
   const placements = projected
-    .map((dimension, index) => positionOnDimensionLine(dimension, labelSizes[index], gap, layout))
+    .map((dimension, index) =>
+      isCrowded ? undefined : positionOnDimensionLine(dimension, labelSizes[index], gap, layout),
+    )
     .map(
       (placement, index) =>
         placement ?? positionWithLeader(projected[index], labelSizes[index], layout),
@@ -107,18 +128,9 @@ export function buildDimensionedProfile(
     const textFill = hasError && !isHighlighted ? palette.collision : palette.text;
     return placement ? createChip(text, placement.box.center, { fontSize, fill, textFill }) : [];
   });
-  const bendShapes = bendLabels.flatMap((text, index) => {
-    const { point, normal } = drawing.bendMarkers[index];
-    const axis = { x: normal.x, y: -normal.y };
-    const labelSize = { width: estimateTextWidth(text, bendFontSize), height: bendFontSize };
-    const center = translatePoint(
-      projectPoint(point, viewport),
-      axis,
-      calculateReach(labelSize, axis) + gap,
-    );
-    const box = layout.reserveNearestBox({ ...labelSize, center }, MAX_BEND_LABEL_DISTANCE);
-    return box ? createLabel(text, box.center, "middle", palette.secondaryText, bendFontSize) : [];
-  });
+  const bendShapes = isCrowded
+    ? []
+    : createBendLabels(profile, viewport, layout, bendFontSize, palette);
 
   return {
     shapes: [...lines, ...createSheetShapes(profile, viewport, palette), ...bendShapes, ...chips],

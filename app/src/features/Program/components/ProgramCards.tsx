@@ -40,10 +40,10 @@ export function ProgramCards({ program, rows }: { program: Program; rows: TableR
               <Text variant="labelMedium" numberOfLines={1}>
                 {program.columnLabels[column]}
               </Text>
-              <ProgramCell row={row} column={column} />
               <Text variant="bodySmall" color="secondaryText">
                 {program.columnHints[column]}
               </Text>
+              <ProgramCell row={row} column={column} />
             </View>
           ))}
         </View>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Text, type TextVariant } from "../../../common/components/Text";
+import { useLayout } from "../../../common/layout/LayoutProvider";
 import type { StepDescription } from "../../../common/steps/describeStep";
 import type { PlannedStep } from "../../../common/steps/plannedPart";
 import type { Cell, Column } from "../program";
@@ -15,7 +16,7 @@ const COLUMN_VARIANTS: Partial<Record<Column, TextVariant>> = {
   r: "titleLarge",
 };
 /** A longer value takes a smaller size, so that it never wraps. */
-const MAX_LARGE_VALUE_LENGTH = 6;
+const MAX_LARGE_VALUE_LENGTH = 7;
 
 export type TableRow = {
   step: PlannedStep;
@@ -27,15 +28,22 @@ export type TableRow = {
 export function ProgramCell({ row, column }: { row: TableRow; column: Column }): ReactNode {
   const { t } = useTranslation();
   const styles = useProgramTableStyles();
+  const { isWide, isPhone } = useLayout();
   const { text, notes } = row.cells[column];
   const previousText = row.previousTexts[column];
   const variant = COLUMN_VARIANTS[column];
-  const isTooLong = variant === "displaySmall" && text.length > MAX_LARGE_VALUE_LENGTH;
+  const isNarrowTable = !isWide && !isPhone;
+  const isReduced =
+    variant === "displaySmall" && (isNarrowTable || text.length > MAX_LARGE_VALUE_LENGTH);
   return (
     <>
       <View style={styles.value}>
         {variant ? (
-          <Text isNumeric variant={isTooLong ? "headlineLarge" : variant} maxFontSizeMultiplier={1}>
+          <Text
+            isNumeric
+            variant={isReduced ? "headlineMedium" : variant}
+            maxFontSizeMultiplier={1}
+          >
             {text}
           </Text>
         ) : (

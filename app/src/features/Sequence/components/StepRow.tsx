@@ -66,7 +66,7 @@ export const StepRow = memo(function StepRow({
             name: description[kind],
           })}
           onPress={() => onPickTool(step.bendIndex, kind)}
-          style={styles.toolButton}
+          style={styles[`${kind}Button`]}
         />
       ))}
     </View>

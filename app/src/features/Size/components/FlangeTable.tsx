@@ -52,7 +52,7 @@ export function FlangeTable({ selectedIndex, onSelect, onLengthField }: Props): 
   );
 
   return (
-    <>
+    <View style={styles.table}>
       <View style={styles.tableHeader}>
         <Text variant="labelMedium" color="secondaryText">
           {t(`size.table.${references.every(isOutsideLength) ? "outsideLength" : "length"}`, {
@@ -96,6 +96,6 @@ export function FlangeTable({ selectedIndex, onSelect, onLengthField }: Props): 
         {isPhone && <ReferenceRow flangeIndex={selectedIndex} />}
       </FormScrollView>
       {!isPhone && <ReferenceRow flangeIndex={selectedIndex} />}
-    </>
+    </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Card } from "../../../common/components/Card";
 import { Notice } from "../../../common/components/Notice";
@@ -19,6 +19,9 @@ import { SizeDrawing } from "../components/SizeDrawing";
 import { SizeSummary } from "../components/SizeSummary";
 import { useSizeStyles } from "../styles/useSizeStyles";
 
+/** From this width, a portrait window has room for the keypad beside the table. */
+const MIN_SIDE_KEYPAD_WINDOW_WIDTH = 780;
+
 export function SizeScreen({ navigation }: PartScreenProps<"Size">): ReactNode {
   const { t } = useTranslation();
   const styles = useSizeStyles();
@@ -30,6 +33,8 @@ export function SizeScreen({ navigation }: PartScreenProps<"Size">): ReactNode {
   // A phone in landscape has no room below the table, so the keypad replaces the drawing.
   const isKeypadBeside = isPhone && isSideBySide;
   const isDrawingHidden = useIsKeypadActive() && isKeypadBeside;
+  const isPortraitTablet =
+    useWindowDimensions().width >= MIN_SIDE_KEYPAD_WINDOW_WIDTH && !isSideBySide;
   const TablePanel = isPhone ? View : Card;
 
   const registerLengthField = useCallback(
@@ -64,13 +69,15 @@ export function SizeScreen({ navigation }: PartScreenProps<"Size">): ReactNode {
           <Keypad />
         </View>
       )}
-      <TablePanel style={styles.tableColumn}>
+      <TablePanel style={[styles.tableColumn, isPortraitTablet && styles.portraitTable]}>
         <FlangeTable
           selectedIndex={selectedIndex}
           onSelect={setSelectedIndex}
           onLengthField={registerLengthField}
         />
-        {!isKeypadBeside && <Keypad isPersistent={!isPhone} />}
+        {!isKeypadBeside && (
+          <Keypad isPersistent={!isPhone} style={isPortraitTablet && styles.portraitKeypad} />
+        )}
       </TablePanel>
     </Screen>
   );

@@ -3,11 +3,14 @@ import { CARD_RADIUS, FIELD_RADIUS, MIN_TOUCH_SIZE } from "../../../common/theme
 
 export const useSizeStyles = createStylesHook(({ palette, gutter, isPhone, isSideBySide }) => ({
   screen: { flexDirection: isSideBySide ? "row" : "column", gap: isPhone ? 8 : gutter },
-  drawingColumn: { flex: isSideBySide ? 1 : 0.72, gap: isPhone ? 8 : 12 },
+  drawingColumn: { flex: isPhone && !isSideBySide ? 0.72 : 1, gap: isPhone ? 8 : 12 },
   hidden: { display: "none" },
   canvas: { flex: 1 },
   canvasOverlay: { position: "absolute", left: 8, right: 8, bottom: 8 },
   tableColumn: { flex: 1, gap: 8, ...(isSideBySide && !isPhone && { maxWidth: 480 }) },
+  portraitTable: { flexDirection: "row", gap: gutter, maxHeight: 440 },
+  table: { flex: 1, gap: 8 },
+  portraitKeypad: { width: "42%", alignSelf: "flex-end" },
   keypadColumn: { flex: 1, justifyContent: "center" },
   sheetFields: {
     flexDirection: isPhone ? "column" : "row",

@@ -55,10 +55,7 @@ export function SketchSurface({ points, size, onChange, onRefusal }: Props): Rea
 
   return (
     <>
-      <ShapesSvg
-        size={size}
-        shapes={buildSketchShapes(viewPoints, lengthTexts, size, activeVertex)}
-      />
+      <ShapesSvg size={size} shapes={buildSketchShapes(viewPoints, lengthTexts, activeVertex)} />
       <GestureArea gesture={gesture} />
     </>
   );

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { fitViewport, projectPoints, type Viewport } from "../../../common/drawings/viewport";
 import type { Size } from "../../../common/layout/useMeasuredSize";
 
-const PADDING_FRACTION = 0.2;
+const PADDING_FRACTION = { x: 0.14, y: 0.22 };
 const MIN_EDGE_DISTANCE = 4;
 
 function createViewport(points: readonly Point[], size: Size): Viewport {
@@ -15,8 +15,8 @@ function createViewport(points: readonly Point[], size: Size): Viewport {
   return fitViewport(
     calculateBounds(points),
     size,
-    PADDING_FRACTION * size.width,
-    PADDING_FRACTION * size.height,
+    PADDING_FRACTION.x * size.width,
+    PADDING_FRACTION.y * size.height,
   );
 }
 
