@@ -3,6 +3,7 @@ import type { Locator, Page } from "@playwright/test";
 
 const MOVE_COUNT = 12;
 const FRAME_MS = 16;
+const REST_MS = 200;
 
 type TouchPath = { from: Point; to: Point };
 
@@ -31,6 +32,8 @@ export async function dragByTouch(page: Page, paths: TouchPath[], holdMs = 0): P
     await sendTouch("touchMove", moveIndex / MOVE_COUNT);
     await page.waitForTimeout(FRAME_MS);
   }
+  // Lifting a moving finger starts a fling, and Chromium spends the next tap on stopping it.
+  await page.waitForTimeout(REST_MS);
   await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
   await session.detach();
 }

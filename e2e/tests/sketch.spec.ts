@@ -1,4 +1,4 @@
-import { enterNumber, getField, openPart, signIn, tapButton } from "../support/actions";
+import { enterNumber, getButton, getField, openPart, signIn, tapButton } from "../support/actions";
 import { expect, test } from "../support/fixtures";
 import { dragByTouch } from "../support/gestures";
 import { getSketchPosition, tapCorners } from "../support/partActions";
@@ -26,8 +26,9 @@ test("changes a bend by dragging a vertex", async ({ page }) => {
 test("keeps an unfinished part as a draft over a restart", async ({ page }) => {
   await tapButton(page, "Next");
   await enterNumber(page, "Flange 1 length", "42.5");
+  await enterNumber(page, "Thickness", "3");
   await tapButton(page, "Back");
-  await expect(page.getByText("Draft")).toBeVisible();
+  await expect(getButton(page, "Open Untitled part")).toContainText(/3.00 mm.*Draft/);
 
   await page.reload();
   await openPart(page, "Untitled part");

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen, userEvent, within } from "@testing-library/react-native";
 import type { ReactElement } from "react";
 import { Dimensions } from "react-native";
+
 import { StartedApp } from "../../src/App";
 import { KeypadProvider } from "../../src/common/fields/KeypadProvider";
 import type { PartRoute, RootStackParamList } from "../../src/common/routes";
@@ -61,6 +62,14 @@ export async function pressButton(name: string | RegExp) {
 
 export async function pressMenuItem(name: string | RegExp) {
   await fireEvent.press(await screen.findByRole("menuitem", { name }));
+}
+
+export async function pressRadio(name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole("radio", { name }));
+}
+
+export async function pressSwitch(name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole("switch", { name }));
 }
 
 export async function typeOnKeypad(text: string) {

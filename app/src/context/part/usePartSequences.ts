@@ -1,4 +1,6 @@
-import { startTransition, useCallback, useOptimistic } from "react";
+import { startTransition, useOptimistic } from "react";
+
+import { getSavedAtMs } from "../../services/shop/partService";
 import { useServices } from "../ServicesProvider";
 import { useErrorSnackbar } from "../useErrorText";
 import { useSequences } from "../useRecords";
@@ -11,10 +13,14 @@ export type PartSequences = {
   activeSequence?: PartSequence;
   /** Saves `sequence`, which becomes the active one in the next render. */
   saveSequence(sequence: PartSequence): void;
+  /** Saves `sequence` without making it the active one. */
+  saveVariant(sequence: PartSequence): void;
 };
 
-function moveToFront(sequences: PartSequence[], sequence: PartSequence): PartSequence[] {
-  return [sequence, ...sequences.filter(({ id }) => id !== sequence.id)];
+function mergeSequence(sequences: PartSequence[], sequence: PartSequence): PartSequence[] {
+  return [sequence, ...sequences.filter(({ id }) => id !== sequence.id)].sort(
+    (first, second) => getSavedAtMs(second) - getSavedAtMs(first),
+  );
 }
 
 export function usePartSequences(partId: string, storedSequences: PartSequence[]): PartSequences {
@@ -22,19 +28,34 @@ export function usePartSequences(partId: string, storedSequences: PartSequence[]
   const { clock } = useServices();
   const showError = useErrorSnackbar();
   const { refetch } = useSequences(partId);
-  const [sequences, showSequence] = useOptimistic(storedSequences, moveToFront);
+  const [sequences, showSequence] = useOptimistic(storedSequences, mergeSequence);
 
-  const saveSequence = useCallback(
-    (sequence: PartSequence): void => {
-      const record = { ...sequence, savedAt: clock.getCurrentTime().toISOString() };
-      startTransition(async () => {
-        showSequence(record);
-        await shop.records.save("sequences", record).catch(showError);
-        await refetch();
-      });
-    },
-    [shop, clock, showError, showSequence, refetch],
-  );
+  function storeSequence(sequence: PartSequence, savedAtMs: number): void {
+    const record = { ...sequence, savedAt: new Date(savedAtMs).toISOString() };
+    startTransition(async () => {
+      showSequence(record);
+      await shop.records.save("sequences", record).catch(showError);
+      await refetch();
+    });
+  }
 
-  return { sequences, activeSequence: sequences.at(0), saveSequence };
+  function saveSequence(sequence: PartSequence): void {
+    // Another device's clock may be ahead of this one's.
+    storeSequence(
+      sequence,
+      Math.max(
+        clock.getCurrentTime().getTime(),
+        ...sequences.map((other) => getSavedAtMs(other) + 1),
+      ),
+    );
+  }
+
+  function saveVariant(sequence: PartSequence): void {
+    storeSequence(
+      sequence,
+      getSavedAtMs(sequences.find(({ id }) => id === sequence.id) ?? sequence),
+    );
+  }
+
+  return { sequences, activeSequence: sequences.at(0), saveSequence, saveVariant };
 }

@@ -96,6 +96,7 @@ async function listLiveSequences(transaction: Transaction, partId: string): Prom
     .sort((a, b) => getSavedAtMs(b) - getSavedAtMs(a) || (a.id < b.id ? -1 : 1));
 }
 
-function getSavedAtMs(sequence: Sequence): number {
-  return Date.parse(sequence.savedAt ?? sequence.updatedAt);
+/** The sequence with the latest value is its part's active one. */
+export function getSavedAtMs({ savedAt, updatedAt }: Partial<Sequence>): number {
+  return new Date(savedAt ?? updatedAt ?? 0).getTime();
 }

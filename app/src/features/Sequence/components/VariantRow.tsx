@@ -41,13 +41,14 @@ export function VariantRow({ sequence, input, onUse }: Props): ReactNode {
   const { t } = useTranslation();
   const { records } = useShop();
   const showError = useErrorSnackbar();
-  const { sequences, activeSequence, machines, testBends } = useOpenPart();
+  const { sequences, activeSequence, machines, testBends, saveVariant } = useOpenPart();
   const [dialog, setDialog] = useState<"rename" | "delete" | null>(null);
   const { id, name } = sequence;
   const machine = machines.find((other) => other.id === sequence.machineId) ?? input.machine;
 
-  function closeDialogAfter(write: Promise<void>): void {
-    write.then(() => setDialog(null), showError);
+  function renameVariant(newName: string): void {
+    saveVariant({ ...sequence, name: newName });
+    setDialog(null);
   }
 
   const options: MenuOption[] = [
@@ -92,9 +93,7 @@ export function VariantRow({ sequence, input, onUse }: Props): ReactNode {
         <NameDialog
           title={t("common.rename")}
           initialName={name}
-          onSave={(newName) =>
-            closeDialogAfter(records.save("sequences", { ...sequence, name: newName }))
-          }
+          onSave={renameVariant}
           onDismiss={() => setDialog(null)}
         />
       )}
@@ -104,7 +103,7 @@ export function VariantRow({ sequence, input, onUse }: Props): ReactNode {
           title={t("sequence.variants.deleteTitle", { name })}
           message={t("sequence.variants.deleteMessage")}
           confirmLabel={t("common.delete")}
-          onConfirm={() => closeDialogAfter(records.delete("sequences", id))}
+          onConfirm={() => void records.delete("sequences", id).catch(showError)}
           onDismiss={() => setDialog(null)}
         />
       )}

@@ -28,7 +28,7 @@ export function useSequenceEditor(input: ShopPlanInput): SequenceEditor {
   const { generateId } = useServices();
   const showError = useErrorSnackbar();
   const showSnackbar = useSnackbar();
-  const { partId, testBends, activeSequence, saveSequence } = useOpenPart();
+  const { partId, testBends, activeSequence, saveSequence, saveVariant } = useOpenPart();
   const [allHistory, setHistory] = useState<PartSequence[]>([]);
   const history = allHistory.filter(({ id }) => id === activeSequence?.id);
 
@@ -63,7 +63,7 @@ export function useSequenceEditor(input: ShopPlanInput): SequenceEditor {
     setHistory([]);
     saveSequence({ ...activeSequence, id: generateId(), version: undefined, name });
     if (!original) return;
-    shop.records.save("sequences", { ...original, name: activeSequence.name }).catch(showError);
+    saveVariant({ ...original, name: activeSequence.name });
     showSnackbar(t("sequence.variants.saved", { name, originalName: activeSequence.name }));
   }
 
