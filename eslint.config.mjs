@@ -1,4 +1,5 @@
 import { readdirSync } from "node:fs";
+
 import js from "@eslint/js";
 import react from "eslint-plugin-react";
 import reactHooks from "eslint-plugin-react-hooks";
@@ -77,6 +78,13 @@ export default defineConfig(
     plugins: { react, "react-native": reactNative },
     settings: { react: { version: "detect" } },
     rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "JSXElement > JSXExpressionContainer > Literal",
+          message: "A string outside <Text> crashes on a device, even a space.",
+        },
+      ],
       "react/jsx-key": "error",
       "react/jsx-no-literals": ["error", { noStrings: true, ignoreProps: true }],
       "react-native/no-inline-styles": "error",

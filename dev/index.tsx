@@ -1,10 +1,12 @@
 import "@expo/metro-runtime";
+
 import { App } from "@bendline/app/src/App";
 import { createDeviceDependencies } from "@bendline/app/src/services/device/createDeviceDependencies";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
+
 import { DEV_SERVER_PORT } from "./server/port";
 import { createBrowserDevice } from "./standIns/createBrowserDevice";
 

@@ -1,4 +1,5 @@
 import { defineConfig } from "@playwright/test";
+
 import baseConfig, { VIEWPORTS } from "./playwright.config";
 
 const COLOR_SCHEMES = ["light", "dark"] as const;

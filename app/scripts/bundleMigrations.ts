@@ -1,5 +1,6 @@
 // Collects drizzle-kit's SQL files in one JSON module, because a device has no files to read.
 import { writeFileSync } from "node:fs";
+
 import { readMigrationFiles } from "drizzle-orm/migrator";
 
 const migrationsFolder = "src/services/database/migrations";

@@ -3,6 +3,7 @@ import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, useState, type ComponentProps, type ReactNode } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { useStore } from "zustand";
+
 import { CrashScreen } from "./common/components/CrashScreen";
 import { FONT_ASSETS } from "./common/theme/fontAssets";
 import { ServicesProvider } from "./context/ServicesProvider";

@@ -1,6 +1,7 @@
 import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ReactNode } from "react";
+
 import { App } from "./App";
 import { createDeviceDependencies } from "./services/device/createDeviceDependencies";
 

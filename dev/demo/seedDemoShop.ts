@@ -1,5 +1,6 @@
 import type { Role } from "@bendline/app/src/services/api/records";
 import { Client } from "pg";
+
 import { createShop, TEST_PASSWORD, type Account } from "../server/createShop";
 import type { RunningServer } from "../server/serverProcess";
 import { DEMO_PROFILES } from "./profiles";

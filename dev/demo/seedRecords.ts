@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+
 import { toStoredSteps } from "@bendline/app/src/context/part/sequenceRecords";
 import { createStarterSet } from "@bendline/app/src/features/Setup/starterSet";
 import type {
@@ -13,6 +14,7 @@ import type {
   Tool,
 } from "@bendline/app/src/services/api/records";
 import { planSequence, toRadians, type Point } from "@bendline/bending";
+
 import type { ApiClient } from "../server/apiClient";
 import type { Profile } from "./profiles";
 

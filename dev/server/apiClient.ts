@@ -56,20 +56,15 @@ function createApiClient(serverUrl: string, accessToken?: string): ApiClient {
   };
 }
 
-async function authenticate(
+export async function registerAccount(
   serverUrl: string,
-  path: string,
   { username, password }: Credentials,
 ): Promise<ApiClient> {
   const body = { username, password };
-  const tokens = await createApiClient(serverUrl).sendRequest<Tokens>("POST", path, body);
+  const tokens = await createApiClient(serverUrl).sendRequest<Tokens>(
+    "POST",
+    "/auth/register",
+    body,
+  );
   return createApiClient(serverUrl, tokens.accessToken);
-}
-
-export function registerAccount(serverUrl: string, credentials: Credentials): Promise<ApiClient> {
-  return authenticate(serverUrl, "/auth/register", credentials);
-}
-
-export function createSession(serverUrl: string, credentials: Credentials): Promise<ApiClient> {
-  return authenticate(serverUrl, "/auth/session", credentials);
 }

@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
+
 import type { AccessRequest, Credentials, Me, Role } from "@bendline/app/src/services/api/records";
+
 import { registerAccount, type ApiClient } from "./apiClient";
 import type { RunningServer } from "./serverProcess";
 
@@ -7,7 +9,7 @@ export const TEST_PASSWORD = "bendline-demo";
 
 export type Account = Credentials & { name: string };
 
-export type ShopMember = Account & { api: ApiClient };
+type ShopMember = Account & { api: ApiClient };
 
 export type TestShop = {
   name: string;

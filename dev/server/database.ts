@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+
 import { Client, escapeIdentifier, type QueryResult } from "pg";
 
 export const DEV_DATABASE_URL =

@@ -3,6 +3,7 @@ import { once } from "node:events";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { promisify } from "node:util";
+
 import { createDatabaseIfMissing } from "./database";
 
 /** Built by `npm run build:server`. */

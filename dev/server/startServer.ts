@@ -1,5 +1,6 @@
 import { once } from "node:events";
 import { createServer, type AddressInfo } from "node:net";
+
 import { dropDatabase, generateTestDatabaseUrl } from "./database";
 import { spawnServer, type RunningServer } from "./serverProcess";
 

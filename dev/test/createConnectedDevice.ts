@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+
 import type { Credentials } from "@bendline/app/src/services/api/records";
 import { createAppServices } from "@bendline/app/src/services/createAppServices";
 import type { Clock, EventSocket } from "@bendline/app/src/services/dependencies";

@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
+
 import { createHttpClient } from "@bendline/app/src/services/api/httpClient";
 import { describeApiContract } from "@bendline/app/test/fakeApi/contract/describeApiContract";
 import { createManualClock } from "@bendline/app/test/support/createManualClock";
 import { createMaterial } from "@bendline/app/test/support/recordFactories";
+
 import { createShop } from "../server/createShop";
 import { startServer } from "../server/startServer";
 import { createConnectedDevice, createWebSocket, httpAdapter } from "./createConnectedDevice";

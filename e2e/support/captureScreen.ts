@@ -1,4 +1,5 @@
 import path from "node:path";
+
 import { test, type Page } from "@playwright/test";
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../captures");

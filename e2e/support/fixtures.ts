@@ -3,7 +3,8 @@ import type { ApiClient } from "@bendline/dev/server/apiClient";
 import { createShop, type TestShop } from "@bendline/dev/server/createShop";
 import type { RunningServer } from "@bendline/dev/server/serverProcess";
 import { startServer } from "@bendline/dev/server/startServer";
-import { expect, test as baseTest, type Page } from "@playwright/test";
+import { test as baseTest, expect, type Page } from "@playwright/test";
+
 import { createNetworkProxy, type NetworkProxy } from "./networkProxy";
 
 export type Device = { page: Page; network: NetworkProxy };

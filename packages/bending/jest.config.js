@@ -4,7 +4,10 @@ module.exports = {
     "\\.ts$": [
       "babel-jest",
       {
-        presets: [["@babel/preset-env", { targets: { node: "current" } }], "@babel/preset-typescript"],
+        presets: [
+          ["@babel/preset-env", { targets: { node: "current" } }],
+          "@babel/preset-typescript",
+        ],
       },
     ],
   },

@@ -1,6 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { createContext, useContext, useEffect, useState, type ReactNode } from "react";
 import { useStore } from "zustand";
+
 import type { AppServices } from "../services/createAppServices";
 import { createQueryClient, invalidateTopics } from "./queryClient";
 

@@ -9,6 +9,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { PaperProvider } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+
 import { SnackbarProvider } from "../common/components/SnackbarProvider";
 import { createI18n } from "../common/i18n/createI18n";
 import { LayoutProvider } from "../common/layout/LayoutProvider";

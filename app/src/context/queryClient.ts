@@ -1,4 +1,5 @@
 import { QueryClient } from "@tanstack/react-query";
+
 import type { Topic } from "../services/database/types";
 
 declare module "@tanstack/react-query" {

@@ -1,5 +1,6 @@
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
+
 import { useSnackbar } from "../common/components/SnackbarProvider";
 import { getErrorCode } from "../services/api/ServiceError";
 

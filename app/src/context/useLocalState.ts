@@ -1,4 +1,5 @@
 import type { UseQueryResult } from "@tanstack/react-query";
+
 import { useShopQuery } from "./useShop";
 
 /** Returns the value that `useShop().localState.set` stored under `key`, or null. */

@@ -5,6 +5,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
+
 import type { PartEntry } from "../services/database/partSearch";
 import type { PartListItem, PartPage } from "../services/shop/partList";
 import { useShop, useShopQuery } from "./useShop";

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from "@tanstack/react-query";
+
 import { isLive } from "../services/api/recordRules";
 import type { AnyRecord, RecordOf, Sequence, SetupCollection } from "../services/api/records";
 import type { StoredPart } from "../services/shop/partService";

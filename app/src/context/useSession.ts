@@ -1,4 +1,5 @@
 import { useStore } from "zustand";
+
 import type { SessionState } from "../services/session/sessionState";
 import { useServices } from "./ServicesProvider";
 

@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
 import { useStore } from "zustand";
+
 import type { Topic } from "../services/database/types";
 import type { ShopServices } from "../services/shop/openShop";
 import { useServices } from "./ServicesProvider";

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Portal } from "react-native-paper";
+
 import { FailureState } from "../common/components/FailureState";
 import { LoadingState } from "../common/components/LoadingState";
 import { Screen } from "../common/components/Screen";

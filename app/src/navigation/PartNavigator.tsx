@@ -1,6 +1,7 @@
 import { useNavigationState } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState, type PropsWithChildren, type ReactNode } from "react";
+
 import type { PartStackParamList, RootScreenProps } from "../common/routes";
 import { TRANSITION_MS } from "../common/theme/metrics";
 import { useOpenPart } from "../context/part/OpenPartProvider";

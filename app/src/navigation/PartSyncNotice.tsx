@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+
 import { Notice } from "../common/components/Notice";
 import { useOpenPart } from "../context/part/OpenPartProvider";
 import { useQueue } from "../context/useSync";

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+
 import { Button } from "../common/components/Button";
 import { EmptyState } from "../common/components/EmptyState";
 import { KeypadProvider } from "../common/fields/KeypadProvider";

@@ -74,7 +74,6 @@ export function StepMenu({
               {partName}
             </Text>
             <Text variant="bodySmall" color="secondaryText" style={styles.fixed}>
-              {" "}
               {DETAIL_SEPARATOR + position}
             </Text>
           </View>

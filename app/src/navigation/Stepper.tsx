@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
+
 import { Icon } from "../common/components/Icon";
 import { Text } from "../common/components/Text";
 import { PART_STEPS, type PartStep } from "../common/routes";

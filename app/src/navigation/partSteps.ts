@@ -1,4 +1,5 @@
 import { MIN_FLANGE_COUNT } from "@bendline/bending";
+
 import { PART_STEPS, type PartStep } from "../common/routes";
 import type { OpenPart } from "../context/part/OpenPartProvider";
 

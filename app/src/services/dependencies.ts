@@ -1,4 +1,5 @@
 import type { AxiosAdapter } from "axios";
+
 import type { SqliteConnection } from "./database/types";
 import type { DeviceServices } from "./device/types";
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { useState } from "react";
+
 import { Keypad } from "../../src/common/fields/Keypad";
 import { NumberField } from "../../src/common/fields/NumberField";
 import { ANGLE } from "../../src/common/units/quantities";

@@ -1,4 +1,5 @@
 import fc from "fast-check";
+
 import { formatExactNumber } from "../../src/common/units/formatQuantity";
 import { parseQuantity } from "../../src/common/units/parseQuantity";
 import { ANGLE, FORCE, LENGTH } from "../../src/common/units/quantities";

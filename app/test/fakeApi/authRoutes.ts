@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+
 import { ProblemError } from "./problems";
 import type { Route } from "./router";
 import { normalizeCode, type FakeAccount, type FakeSession, type FakeState } from "./state";

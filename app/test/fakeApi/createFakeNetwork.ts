@@ -1,4 +1,5 @@
 import type { AxiosAdapter, InternalAxiosRequestConfig } from "axios";
+
 import type { Problem } from "../../src/services/api/records";
 import type { Clock } from "../../src/services/dependencies";
 import type { FakeServer } from "./createFakeServer";

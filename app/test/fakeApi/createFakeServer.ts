@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+
 import { COLLECTIONS, isLive } from "../../src/services/api/recordRules";
 import type { Collection, RecordInput, RecordOf, Role } from "../../src/services/api/records";
 import { authRoutes, revokeSessions } from "./authRoutes";

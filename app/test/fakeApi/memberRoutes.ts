@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+
 import type { AccessRequestInput, Role } from "../../src/services/api/records";
 import { ProblemError } from "./problems";
 import type { Route } from "./router";

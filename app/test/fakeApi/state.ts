@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+
 import { COLLECTIONS } from "../../src/services/api/recordRules";
 import type {
   AccessRequest,

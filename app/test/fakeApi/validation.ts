@@ -1,7 +1,9 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
+
 import { load } from "js-yaml";
 import { z } from "zod";
+
 import type { Flange } from "../../src/services/api/records";
 import { ProblemError } from "./problems";
 

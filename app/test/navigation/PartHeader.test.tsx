@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+
 import { createPart, createSequence, createSetupRecords } from "../support/recordFactories";
 import {
   enterText,

@@ -1,4 +1,5 @@
 import { act, renderHook, waitFor } from "@testing-library/react-native";
+
 import { ServicesProvider } from "../../src/context/ServicesProvider";
 import { useLocalState } from "../../src/context/useLocalState";
 import { usePartList } from "../../src/context/usePartList";

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+
 import { createAppServices } from "../../src/services/createAppServices";
 import type { AppDependencies } from "../../src/services/dependencies";
 import { createFakeNetwork } from "../fakeApi/createFakeNetwork";

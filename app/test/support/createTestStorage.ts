@@ -1,4 +1,5 @@
 import initSqlJs from "sql.js";
+
 import type { SqliteConnection } from "../../src/services/database/types";
 
 let sqlJs: ReturnType<typeof initSqlJs> | undefined;

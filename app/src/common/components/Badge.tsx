@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+
 import { usePalette } from "../theme/themes";
 import { TONE_COLORS, type Tone } from "../theme/tones";
 import { Icon, type IconName } from "./Icon";

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import Svg, { Path, Rect } from "react-native-svg";
+
 import { LIGHT_PALETTE } from "../theme/palette";
 
 type Props = { size: number };

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
+
 import { createStylesHook } from "../theme/createStylesHook";
 import { CARD_BORDER_WIDTH, CARD_RADIUS } from "../theme/metrics";
 

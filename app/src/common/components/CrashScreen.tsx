@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import type { FallbackProps } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
 import { Screen } from "./Screen";

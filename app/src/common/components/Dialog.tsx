@@ -65,7 +65,6 @@ export function Dialog({
               {title}
             </Text>
             <View style={[styles.body, isRow && styles.row]}>
-              {" "}
               <FormScrollView
                 isKeyboardAware={false}
                 style={isRow && styles.rowContent}

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+
 import { usePalette } from "../theme/themes";
 import { TONE_COLORS, type Tone } from "../theme/tones";
 import { Icon, type IconName } from "./Icon";

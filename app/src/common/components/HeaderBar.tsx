@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+
 import { createStylesHook } from "../theme/createStylesHook";
 
 /** The bar at the top of a screen: a row of `children` below the status bar. */

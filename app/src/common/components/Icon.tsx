@@ -1,5 +1,6 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import type { ComponentProps, ReactNode } from "react";
+
 import type { Palette } from "../theme/palette";
 import { usePalette } from "../theme/themes";
 

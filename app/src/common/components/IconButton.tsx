@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { IconButton as PaperIconButton } from "react-native-paper";
+
 import { FIELD_RADIUS, MIN_TOUCH_SIZE } from "../theme/metrics";
 import type { Palette } from "../theme/palette";
 import { usePalette } from "../theme/themes";

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
+
 import { useDelayedFlag } from "../hooks/useDelayedFlag";
 import { usePalette } from "../theme/themes";
 import { Text } from "./Text";

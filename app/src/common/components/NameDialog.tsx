@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
+
 import { FormTextField } from "../fields/FormTextField";
 import { createNameSchema } from "../fields/nameSchema";
 import { Dialog } from "./Dialog";

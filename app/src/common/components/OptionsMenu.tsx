@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import { Menu } from "react-native-paper";
+
 import { createStylesHook } from "../theme/createStylesHook";
 import { CONTROL_HEIGHT, FIELD_RADIUS, MAX_FONT_SCALE } from "../theme/metrics";
 import type { Palette } from "../theme/palette";

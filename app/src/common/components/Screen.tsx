@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+
 import { createStylesHook } from "../theme/createStylesHook";
 
 type Props = PropsWithChildren<{

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+
 import { HeaderBar } from "./HeaderBar";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import { TouchableRipple } from "react-native-paper";
+
 import { createStylesHook } from "../theme/createStylesHook";
 import { FIELD_RADIUS, MIN_TOUCH_SIZE } from "../theme/metrics";
 import { Icon } from "./Icon";

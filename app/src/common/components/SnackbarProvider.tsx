@@ -7,6 +7,7 @@ import {
 } from "react";
 import { StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
+
 import { useRequiredContext } from "../hooks/useRequiredContext";
 import { FIELD_RADIUS, MAX_FONT_SCALE } from "../theme/metrics";
 

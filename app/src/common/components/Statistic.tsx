@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
+
 import { useLayout } from "../layout/LayoutProvider";
 import type { Palette } from "../theme/palette";
 import { Text } from "./Text";

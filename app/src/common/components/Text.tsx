@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet, Text as NativeText, type TextProps } from "react-native";
+import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
+
 import { MAX_FONT_SCALE } from "../theme/metrics";
 import type { Palette } from "../theme/palette";
 import { usePalette } from "../theme/themes";

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+
 import { useMeasuredSize, type Size } from "../layout/useMeasuredSize";
 import { CARD_RADIUS } from "../theme/metrics";
 import { DRAWING_PALETTE } from "../theme/palette";

@@ -1,5 +1,6 @@
 import { useId, type ReactNode } from "react";
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop, Text } from "react-native-svg";
+
 import type { Size } from "../layout/useMeasuredSize";
 import { DRAWING_PALETTE } from "../theme/palette";
 import { FONT_FAMILIES } from "../theme/typography";

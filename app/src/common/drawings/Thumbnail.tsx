@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+
 import type { Size } from "../layout/useMeasuredSize";
 import { DRAWING_PALETTE } from "../theme/palette";
 import type { Shape } from "./shapes";

@@ -4,9 +4,10 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { useMeasuredSize, type Size } from "../layout/useMeasuredSize";
 import { DRAWING_PALETTE } from "../theme/palette";
-import { buildPolygonPath, TOOL_FILL, type Shape } from "./shapes";
+import { type Shape } from "./shapes";
 import { ShapesSvg } from "./ShapesSvg";
-import { fitViewport, projectPoints, type Viewport } from "./viewport";
+import { createToolShape } from "./toolShape";
+import { fitViewport } from "./viewport";
 
 const PADDING_FRACTION = 0.1;
 
@@ -18,17 +19,6 @@ type Props = {
   /** Must give the drawing a size: its content does not. */
   style?: StyleProp<ViewStyle>;
 };
-
-export function createToolShape(outline: Outline, viewport: Viewport): Shape {
-  const d = buildPolygonPath(projectPoints(outline, viewport));
-  return {
-    kind: "path",
-    d,
-    fill: TOOL_FILL,
-    stroke: DRAWING_PALETTE.toolOutline,
-    strokeWidth: 0.8,
-  };
-}
 
 function fitToolShape(outline: Outline, size: Size): Shape {
   const padding = PADDING_FRACTION * Math.min(size.width, size.height);

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode, Ref } from "react";
 import { View, type StyleProp, type ViewInstance, type ViewStyle } from "react-native";
+
 import { Icon } from "../components/Icon";
 import { Text } from "../components/Text";
 import { createStylesHook } from "../theme/createStylesHook";

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { Controller, type Control, type FieldPath, type FieldValues } from "react-hook-form";
+
 import { NumberField, type NumberFieldProps } from "./NumberField";
 
 type Props<Values extends FieldValues, Output> = Omit<NumberFieldProps, "value" | "onChange"> & {

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { Controller, type Control, type FieldPath, type FieldValues } from "react-hook-form";
+
 import { TextField, type TextFieldProps } from "./TextField";
 
 type Props<Values extends FieldValues, Output> = Omit<TextFieldProps, "value" | "error"> & {

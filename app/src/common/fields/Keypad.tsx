@@ -2,6 +2,7 @@ import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import { useStore } from "zustand";
+
 import { createStylesHook } from "../theme/createStylesHook";
 import { MIN_TOUCH_SIZE } from "../theme/metrics";
 import { useUnits } from "../units/UnitsProvider";

@@ -1,5 +1,6 @@
 import { createContext, useState, type PropsWithChildren, type ReactNode } from "react";
 import { useStore } from "zustand";
+
 import { useRequiredContext } from "../hooks/useRequiredContext";
 import { createKeypadStore, selectActiveField, type KeypadStore } from "./keypadStore";
 

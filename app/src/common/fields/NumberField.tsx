@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useImperativeHandle, type ReactNode, type Ref } from "react";
 import { Pressable, TextInput, View } from "react-native";
+
 import { Text } from "../components/Text";
 import { MAX_FONT_SCALE } from "../theme/metrics";
 import { usePalette } from "../theme/themes";

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
+
 import { Icon } from "../components/Icon";
 import { OptionsMenu } from "../components/OptionsMenu";
 import { Text } from "../components/Text";

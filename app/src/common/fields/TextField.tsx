@@ -2,6 +2,7 @@ import { useRef, useState, type ComponentProps, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { ViewInstance } from "react-native";
 import { TextInput } from "react-native-paper";
+
 import { IconButton } from "../components/IconButton";
 import { MAX_FONT_SCALE } from "../theme/metrics";
 import { usePalette } from "../theme/themes";

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from "zustand";
+
 import type { KeypadEdit } from "./keypadEdits";
 
 export type KeypadField = {

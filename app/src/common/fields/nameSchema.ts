@@ -1,5 +1,6 @@
 import type { TFunction } from "i18next";
 import { z } from "zod";
+
 import { MAX_NAME_LENGTH, normalizeName } from "../text/names";
 
 export function createNameSchema(

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from "react";
+
 import type { KeypadEdit } from "./keypadEdits";
 import { useKeypadStore } from "./KeypadProvider";
 import type { KeypadField } from "./keypadStore";

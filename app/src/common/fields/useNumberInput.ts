@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useId, useRef, useState, type Ref } from "re
 import { useTranslation } from "react-i18next";
 import type { TextInputInstance, TextInputProps, ViewInstance } from "react-native";
 import { useStore } from "zustand";
+
 import { useDelayedFlag } from "../hooks/useDelayedFlag";
 import type { ParseError } from "../units/parseMagnitude";
 import type { Quantity } from "../units/quantities";

@@ -1,4 +1,5 @@
 import { useState } from "react";
+
 import { formatExactNumber } from "../units/formatQuantity";
 import type { ParseError } from "../units/parseMagnitude";
 import { parseQuantity } from "../units/parseQuantity";

@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+
 import { SPINNER_DELAY_MS } from "../theme/metrics";
 
 /** Returns true once `flag` has been true for `delayMs`, and false as soon as it is false. */

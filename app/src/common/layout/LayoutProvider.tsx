@@ -1,5 +1,6 @@
 import { createContext, useMemo, type PropsWithChildren, type ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
+
 import { useRequiredContext } from "../hooks/useRequiredContext";
 
 const TABLET_MIN_SIZE = 600;

@@ -24,7 +24,7 @@ import type { PlannedStep } from "./plannedPart";
 /** A value in the machine's unit. `converted` repeats it in the user's unit where that differs. */
 export type AxisValue = { text: string; unit: string; converted?: string };
 
-export type Handling = { label: string; icon: IconName };
+type Handling = { label: string; icon: IconName };
 
 export type IssueMessage = { severity: Issue["severity"]; message: string };
 
@@ -43,7 +43,7 @@ export type StepDescription = {
   issues: IssueMessage[];
 };
 
-export function describeAxisValue(
+function describeAxisValue(
   valueMm: number | null,
   quantities: Record<LengthUnit, Quantity>,
   machine: Machine,

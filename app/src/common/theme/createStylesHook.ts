@@ -1,4 +1,5 @@
 import type { TextStyle } from "react-native";
+
 import { useLayout, type Layout } from "../layout/LayoutProvider";
 import type { Palette } from "./palette";
 import { usePalette } from "./themes";

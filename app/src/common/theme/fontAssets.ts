@@ -3,6 +3,7 @@ import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import type { FontSource } from "expo-font";
+
 import { FONT_FAMILIES } from "./typography";
 
 export const FONT_ASSETS: Record<string, FontSource> = {

@@ -1,5 +1,6 @@
 import type { Theme as NavigationTheme } from "@react-navigation/native";
 import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from "react-native-paper";
+
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from "./palette";
 import { FONT_FAMILIES, TYPESCALE } from "./typography";
 

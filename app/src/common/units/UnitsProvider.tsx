@@ -1,4 +1,5 @@
 import { createContext, useMemo, type PropsWithChildren, type ReactNode } from "react";
+
 import { useRequiredContext } from "../hooks/useRequiredContext";
 import type { DecimalSign } from "./parseMagnitude";
 import { FINE_LENGTH, LENGTH, type LengthUnit, type Quantity } from "./quantities";

@@ -29,7 +29,7 @@ export function formatSignedNumber(value: number, quantity: Quantity): string {
   return Number(text) > 0 ? `+${text}` : text;
 }
 
-export function appendSymbol(text: string, { symbol }: Quantity): string {
+function appendSymbol(text: string, { symbol }: Quantity): string {
   return symbol === "" || symbol === "°" ? text + symbol : `${text} ${symbol}`;
 }
 

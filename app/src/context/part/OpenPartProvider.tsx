@@ -1,4 +1,5 @@
 import { createContext, useMemo, type PropsWithChildren, type ReactNode } from "react";
+
 import { useRequiredContext } from "../../common/hooks/useRequiredContext";
 import type { Machine, Material, Sequence, TestBend, Tool } from "../../services/api/records";
 import type { StoredPart } from "../../services/shop/partService";

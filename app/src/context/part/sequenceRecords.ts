@@ -1,4 +1,5 @@
 import { toStepParameters, type Plan } from "@bendline/bending";
+
 import type { RecordInput } from "../../services/api/records";
 
 export type PartSequence = RecordInput<"sequences">;

@@ -1,5 +1,6 @@
 import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from "axios";
 import { z } from "zod";
+
 import type { Problem } from "./records";
 import { ServiceError } from "./ServiceError";
 

@@ -1,4 +1,5 @@
 import { z } from "zod";
+
 import type { SendRequest } from "./httpClient";
 import type { AccessRequest, Member, ResetCode, Role } from "./records";
 

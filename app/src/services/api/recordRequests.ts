@@ -1,4 +1,5 @@
 import { z } from "zod";
+
 import type { SendRequest } from "./httpClient";
 import { COLLECTIONS, isLive, omitServerFields } from "./recordRules";
 import type { AnyRecord, Changes, Collection } from "./records";

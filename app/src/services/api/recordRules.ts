@@ -1,4 +1,5 @@
 import isEqual from "fast-deep-equal";
+
 import type { AnyRecord, Collection, RecordKey, ServerField } from "./records";
 
 /** Every collection comes after the ones that it refers to. */

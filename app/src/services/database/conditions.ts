@@ -1,4 +1,5 @@
 import { eq, sql, type Column, type SQL } from "drizzle-orm";
+
 import type { RecordKey } from "../api/records";
 import type { Scope } from "./types";
 

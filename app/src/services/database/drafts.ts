@@ -1,4 +1,5 @@
 import { and, eq } from "drizzle-orm";
+
 import { matchAny } from "./conditions";
 import { drafts } from "./schema";
 import { markChanged } from "./transaction";

@@ -1,4 +1,5 @@
 import { and, eq, type SQL } from "drizzle-orm";
+
 import { localState } from "./schema";
 import type { Transaction } from "./types";
 

@@ -1,4 +1,5 @@
 import { and, eq, gt, isNull, not, type SQL } from "drizzle-orm";
+
 import type { AnyRecord, Collection, RecordKey } from "../api/records";
 import { matchKey } from "./conditions";
 import { ensureRow, hasMutation } from "./records";

@@ -1,4 +1,5 @@
 import { drizzle } from "drizzle-orm/sqlite-proxy";
+
 import { ServiceError } from "../api/ServiceError";
 import { applyMigrations } from "./applyMigrations";
 import migrations from "./migrations/statements.generated.json";

@@ -1,4 +1,5 @@
 import { and, eq, sql } from "drizzle-orm";
+
 import type { RecordKey } from "../api/records";
 import { matchKey } from "./conditions";
 import { ownVersions } from "./schema";

@@ -1,4 +1,5 @@
 import { and, count, eq, inArray, sql, type SQL } from "drizzle-orm";
+
 import type { SetupCollection } from "../api/records";
 import { matchCollection } from "./conditions";
 import { visibleRecord } from "./records";

@@ -1,4 +1,5 @@
 import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
+
 import { isLive } from "../api/recordRules";
 import { matchAny } from "./conditions";
 import { listDrafts } from "./drafts";

@@ -1,4 +1,5 @@
 import { and, desc, eq, or, sql, type SQL } from "drizzle-orm";
+
 import type { Material } from "../api/records";
 import { matchAny } from "./conditions";
 import { nameSuffixes, partEntries } from "./schema";

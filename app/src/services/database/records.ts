@@ -1,4 +1,5 @@
 import { and, eq, sql, type SQL } from "drizzle-orm";
+
 import type { AnyRecord, Collection, RecordKey, RecordOf, Sequence } from "../api/records";
 import { matchAny, matchCollection, matchKey } from "./conditions";
 import { records } from "./schema";

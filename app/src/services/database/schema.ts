@@ -6,6 +6,7 @@ import {
   text,
   uniqueIndex,
 } from "drizzle-orm/sqlite-core";
+
 import type { AnyRecord, Collection } from "../api/records";
 import type { Draft, MutationStatus, Refusal } from "./types";
 

@@ -1,4 +1,5 @@
 import { and, eq, isNotNull, not } from "drizzle-orm";
+
 import { pruneEntries } from "./partIndex";
 import { hasMutation } from "./records";
 import { localState, records, scopes } from "./schema";

@@ -1,4 +1,5 @@
 import { eq } from "drizzle-orm";
+
 import { settings } from "./schema";
 import type { Orm } from "./types";
 

@@ -1,4 +1,5 @@
 import type { SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+
 import type { Collection, Part } from "../api/records";
 import type { ErrorCode } from "../api/ServiceError";
 

@@ -3,6 +3,7 @@ import axios from "axios";
 import { getRandomBytes } from "expo-crypto";
 import { AppState } from "react-native";
 import { v4 as createUuid } from "uuid";
+
 import type { AppDependencies } from "../dependencies";
 import { createDeviceServices } from "./createDeviceServices";
 import { openDeviceConnection } from "./sqlite";

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+
 import { buildFileName } from "./fileName";
 import type { Files, PickedFile } from "./types";
 

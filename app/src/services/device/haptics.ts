@@ -1,4 +1,5 @@
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from "expo-haptics";
+
 import type { Haptics } from "./types";
 
 export const haptics: Haptics = {

@@ -1,6 +1,7 @@
 import { File, Paths } from "expo-file-system";
 import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+
 import { buildFileName } from "./fileName";
 import type { Printing } from "./types";
 

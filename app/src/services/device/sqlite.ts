@@ -1,4 +1,5 @@
 import { openDatabaseAsync } from "expo-sqlite";
+
 import type { SqliteConnection, SqlValue } from "../database/types";
 
 export async function openDeviceConnection(): Promise<SqliteConnection> {

@@ -1,5 +1,6 @@
 import isEqual from "fast-deep-equal";
 import { createStore, type StoreApi } from "zustand/vanilla";
+
 import { deleteSession, fetchMe } from "../api/accountRequests";
 import { createAuthenticatedClient, type AuthenticatedClient } from "../api/authenticatedClient";
 import { createHttpClient, type SendRequest } from "../api/httpClient";

@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from "axios";
 import type { StoreApi } from "zustand/vanilla";
+
 import {
   changePassword,
   checkHealth,

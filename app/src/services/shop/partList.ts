@@ -1,4 +1,5 @@
 import { and, inArray } from "drizzle-orm";
+
 import { isLive } from "../api/recordRules";
 import type { Material, Part } from "../api/records";
 import { matchAny } from "../database/conditions";
@@ -9,7 +10,7 @@ import { listRecords, listRecordsById } from "../database/records";
 import { mutations, records } from "../database/schema";
 import type { Draft, MutationStatus, Transaction } from "../database/types";
 
-export type SyncStatus = "synced" | MutationStatus;
+type SyncStatus = "synced" | MutationStatus;
 
 /** At least one of `part` and `draft` is present. The other fields prefer the draft. */
 export type PartListItem = {

@@ -7,7 +7,7 @@ import type { Transaction } from "../database/types";
 import type { Clock } from "../dependencies";
 import { enqueueDelete, enqueueSave } from "../sync/enqueue";
 
-export type RecordChange = {
+type RecordChange = {
   [Name in Collection]: { collection: Name; record: RecordInput<Name> };
 }[Collection];
 

@@ -1,4 +1,5 @@
 import type { StoreApi } from "zustand/vanilla";
+
 import type { RecordKey } from "../api/records";
 import type { ScopedDatabase } from "../database/scopedDatabase";
 import type { CopyDependencies } from "../sync/copyPart";

@@ -1,6 +1,5 @@
 import type { SendRequest } from "../api/httpClient";
 import { writeRecord } from "../api/recordRequests";
-import { isLive, listReferences } from "../api/recordRules";
 import type { AnyRecord } from "../api/records";
 import { ServiceError, type ErrorCode } from "../api/ServiceError";
 import {

@@ -1,12 +1,7 @@
 import { findPartKey, isLive } from "../api/recordRules";
 import type { AnyRecord, RecordKey } from "../api/records";
 import { deleteDraft, findDraft } from "../database/drafts";
-import {
-  deleteRecordMutations,
-  listRecordMutations,
-  updateMutation,
-  type Mutation,
-} from "../database/mutations";
+import { deleteRecordMutations, listRecordMutations, updateMutation } from "../database/mutations";
 import { addOwnVersions } from "../database/ownVersions";
 import { findRecord, findServerCopy, listPartSequences } from "../database/records";
 import type { Transaction } from "../database/types";

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
+
 import { checkHealth } from "../api/accountRequests";
 import type { AuthenticatedClient } from "../api/authenticatedClient";
 import { getErrorCode, ServiceError, type ErrorCode } from "../api/ServiceError";

@@ -1,4 +1,5 @@
 import { EventEmitter, once } from "node:events";
+
 import { fetchChanges } from "../../../src/services/api/recordRequests";
 import { createMaterial } from "../../support/recordFactories";
 import { expectProblem, registerAdministrator, registerUser, type Backend } from "./backend";

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+
 import { fetchChanges } from "../../../src/services/api/recordRequests";
 import { COLLECTIONS, omitServerFields } from "../../../src/services/api/recordRules";
 import {

@@ -1,5 +1,6 @@
-import { planSequence } from "@bendline/bending";
 import { randomUUID } from "node:crypto";
+
+import { planSequence } from "@bendline/bending";
 
 import { createStarterSet } from "../../../src/features/Setup/starterSet";
 import { createPart } from "../../support/recordFactories";

@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { createPartRecords } from "../../support/partRecords";
@@ -7,7 +8,9 @@ import { enterNumber, measureDrawings, pressButton, renderPartStep } from "../..
 async function tapCanvas(...positions) {
   await measureDrawings();
   for (const [x, y] of positions)
-    await act(() => fireGestureHandler(getByGestureTestId("sketchTap"), [{ x, y }]));
+    await act(() =>
+      fireGestureHandler(getByGestureTestId("sketchTap"), [{ state: State.ACTIVE, x, y }]),
+    );
 }
 
 test("adds a vertex with a haptic tick for each tap", async () => {

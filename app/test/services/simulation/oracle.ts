@@ -1,6 +1,7 @@
 // Every edit appends a unique token to the name that its editor holds, so a record's name lists
 // the edits that it contains. A token may disappear only through a decision that a user made.
 import assert from "node:assert/strict";
+
 import { isLive } from "../../../src/services/api/recordRules";
 import type { FakeServer } from "../../fakeApi/createFakeServer";
 

@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 
-export type Random = ReturnType<typeof createRandom>;
+type Random = ReturnType<typeof createRandom>;
 
 export function createRandom(seed: number) {
   let drawCount = 0;

@@ -36,7 +36,7 @@ export function getDepthBasis(commandedAngleDeg: number): number[] {
   return [1, Math.tan(rotationRad), 1 - 1 / Math.cos(rotationRad)];
 }
 
-export function calculateDepth(model: DepthModel, commandedAngleDeg: number): number {
+function calculateDepth(model: DepthModel, commandedAngleDeg: number): number {
   const basis = getDepthBasis(commandedAngleDeg);
   return model.datumMm + model.halfSpanMm * basis[1] + model.radiusSumMm * basis[2];
 }

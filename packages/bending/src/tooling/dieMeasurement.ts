@@ -1,5 +1,5 @@
-import { toRadians } from "../units";
 import type { Point } from "../records";
+import { toRadians } from "../units";
 import {
   getPathEdges,
   interpolateEdgeX,

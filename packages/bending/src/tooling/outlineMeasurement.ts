@@ -1,5 +1,5 @@
-import { toRadians } from "../units";
 import type { Point, Tool } from "../records";
+import { toRadians } from "../units";
 import { findDieGrooves } from "./dieMeasurement";
 import { calculateOutlineArea, getOutlineEdges, mirrorPoints } from "./outlineEdges";
 import { simplifyOutline } from "./outlineSimplification";

@@ -1,5 +1,5 @@
-import { toDegrees, toRadians } from "../units";
 import type { Point } from "../records";
+import { toDegrees, toRadians } from "../units";
 import {
   calculateDistanceToEdge,
   getPathEdges,

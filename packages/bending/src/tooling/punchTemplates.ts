@@ -1,6 +1,6 @@
 import { mirrorPoint } from "../geometry/points";
-import { toRadians } from "../units";
 import type { Point } from "../records";
+import { toRadians } from "../units";
 import { countArcChords, sampleArc } from "./arcSampling";
 import {
   MIN_FACE_LENGTH_MM,

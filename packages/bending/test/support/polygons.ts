@@ -1,10 +1,10 @@
 /** Plain polygon geometry that shares no code with the engine. */
 
-export function measureDistance(first, second) {
+function measureDistance(first, second) {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
-export function listEdges(polygon) {
+function listEdges(polygon) {
   return polygon.map((point, index) => [point, polygon[(index + 1) % polygon.length]]);
 }
 

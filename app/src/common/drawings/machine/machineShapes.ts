@@ -5,7 +5,7 @@ import type { Size } from "../../layout/useMeasuredSize";
 import type { DrawingPalette } from "../../theme/palette";
 import { createChip, createLabel, measureChip } from "../labels";
 import { buildPolygonPath, buildPolylinePath, type Paint, type Shape } from "../shapes";
-import { createToolShape } from "../ToolDrawing";
+import { createToolShape } from "../toolShape";
 import { projectPoint, projectPoints, type Viewport } from "../viewport";
 
 const MIN_SHEET_WIDTH = 2;

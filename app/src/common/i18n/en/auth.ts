@@ -13,7 +13,8 @@ export const auth = {
     forgotPassword: "Forgot password",
   },
   server: {
-    title: "Server address",
+    title: "Your shop's server",
+    address: "Server address",
     change: "Server: {{address}}",
     missing: "Enter the server address",
     help: "Your administrator has it. It looks like bendline.example.com.",

@@ -29,7 +29,7 @@ export function ServerDialog({ onDismiss }: { onDismiss: () => void }): ReactNod
       <FormTextField
         control={form.control}
         name="address"
-        label={t("auth.server.title")}
+        label={t("auth.server.address")}
         helperText={t("auth.server.help")}
         autoFocus
         autoCapitalize="none"

@@ -7,7 +7,7 @@ import {
   buildBlankShapes,
 } from "../../../common/drawings/profile/blankShapes";
 import { buildDimensionedProfile } from "../../../common/drawings/profile/dimensionedProfile";
-import { createToolShape } from "../../../common/drawings/ToolDrawing";
+import { createToolShape } from "../../../common/drawings/toolShape";
 import { fitViewport } from "../../../common/drawings/viewport";
 import { COLUMNS } from "../../../common/steps/columns";
 import type { TextContext } from "../../../common/steps/describeIssue";

@@ -2,12 +2,12 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { Badge } from "../../../common/components/Badge";
 import { Button } from "../../../common/components/Button";
 import { HeaderBar } from "../../../common/components/HeaderBar";
 import type { IconName } from "../../../common/components/Icon";
 import { IconButton } from "../../../common/components/IconButton";
 import { Text } from "../../../common/components/Text";
-import { Badge } from "../../../common/components/Badge";
 import { useLayout } from "../../../common/layout/LayoutProvider";
 import { createStylesHook } from "../../../common/theme/createStylesHook";
 import { useSetup } from "../hooks/useSetup";

@@ -2,7 +2,7 @@ import { buildTemplateTool, type Bounds, type Machine, type Point } from "@bendl
 
 import { createLabel } from "../../../common/drawings/labels";
 import type { Shape } from "../../../common/drawings/shapes";
-import { createToolShape } from "../../../common/drawings/ToolDrawing";
+import { createToolShape } from "../../../common/drawings/toolShape";
 import { fitViewport, projectPoint, type Viewport } from "../../../common/drawings/viewport";
 import { DRAWING_PALETTE } from "../../../common/theme/palette";
 import { formatShortLength } from "../../../common/units/formatQuantity";

@@ -7,7 +7,7 @@ import {
 
 import { createLabel } from "../../../common/drawings/labels";
 import { buildPolylinePath, type Shape } from "../../../common/drawings/shapes";
-import { createToolShape } from "../../../common/drawings/ToolDrawing";
+import { createToolShape } from "../../../common/drawings/toolShape";
 import {
   fitViewport,
   projectPoint,

@@ -23,7 +23,7 @@ type PlaybackMode = "paused" | keyof typeof STEP_DURATION_MS;
 /** Without `startProgress`, playback continues from where it is. */
 type PlaybackCommand = { stepIndex: number; mode: PlaybackMode; startProgress?: number };
 
-export type PlaybackPosition = (typeof PHASES)[number] | "start" | "end" | "contact";
+type PlaybackPosition = (typeof PHASES)[number] | "start" | "end" | "contact";
 
 export type Playback = {
   stepIndex: number;
