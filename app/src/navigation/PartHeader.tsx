@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from "react";
+import type { NavigationHelpers } from "@react-navigation/native";
+import { memo, useCallback, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
@@ -9,19 +10,23 @@ import { IconButton } from "../common/components/IconButton";
 import { NameDialog } from "../common/components/NameDialog";
 import { Text } from "../common/components/Text";
 import { useLayout } from "../common/layout/LayoutProvider";
-import { PART_STEPS, type PartRoute, type PartStep } from "../common/routes";
+import {
+  PART_STEPS,
+  type PartRoute,
+  type PartStackParamList,
+  type PartStep,
+} from "../common/routes";
 import { describeSheet } from "../common/text/describeSheet";
 import { useUnits } from "../common/units/UnitsProvider";
 import { useOpenPart } from "../context/part/OpenPartProvider";
-import { listReachableSteps } from "./partSteps";
+import { countReachableSteps } from "./partSteps";
 import { StepMenu } from "./StepMenu";
 import { Stepper } from "./Stepper";
 import { usePartHeaderStyles } from "./usePartHeaderStyles";
 
 type Props = {
   currentStep: PartStep;
-  onNavigate: (route: PartRoute) => void;
-  onBack: () => void;
+  navigation: NavigationHelpers<PartStackParamList>;
   onClose: () => void;
 };
 
@@ -56,11 +61,21 @@ function PartTitle({ onRename }: { onRename: () => void }): ReactNode {
   );
 }
 
-function NextButton({ currentStep, onNavigate }: Omit<Props, "onBack" | "onClose">): ReactNode {
+type NextButtonProps = {
+  currentStep: PartStep;
+  reachableCount: number;
+  onNavigate: (route: PartRoute) => void;
+};
+
+const NextButton = memo(function NextButton({
+  currentStep,
+  reachableCount,
+  onNavigate,
+}: NextButtonProps): ReactNode {
   const { t } = useTranslation();
   const styles = usePartHeaderStyles();
   const { isPhone } = useLayout();
-  const reachableSteps = listReachableSteps(useOpenPart());
+  const reachableSteps = PART_STEPS.slice(0, reachableCount);
   const nextStep = PART_STEPS.at(PART_STEPS.indexOf(currentStep) + 1);
 
   if (!nextStep) {
@@ -88,17 +103,22 @@ function NextButton({ currentStep, onNavigate }: Omit<Props, "onBack" | "onClose
       style={styles.nextButton}
     />
   );
-}
+});
 
 /** The header that the six steps share. */
-export function PartHeader({ currentStep, onNavigate, onBack, onClose }: Props): ReactNode {
+export function PartHeader({ currentStep, navigation, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = usePartHeaderStyles();
   const { isPhone, isWide } = useLayout();
   const openPart = useOpenPart();
   const [isRenaming, setIsRenaming] = useState(false);
   const { name } = openPart.content;
-  const steps = { currentStep, reachableSteps: listReachableSteps(openPart), onSelect: onNavigate };
+  const reachableCount = countReachableSteps(openPart);
+  const onNavigate = useCallback(
+    (route: PartRoute) => navigation.navigate(route, undefined, { pop: true }),
+    [navigation],
+  );
+  const steps = { currentStep, reachableCount, onSelect: onNavigate };
 
   function renamePart(newName: string): void {
     setIsRenaming(false);
@@ -112,7 +132,7 @@ export function PartHeader({ currentStep, onNavigate, onBack, onClose }: Props):
         <IconButton
           icon="arrow-left"
           label={t("common.back")}
-          onPress={isPhone ? onBack : onClose}
+          onPress={isPhone ? () => navigation.goBack() : onClose}
         />
         {isPhone ? (
           <StepMenu
@@ -130,7 +150,11 @@ export function PartHeader({ currentStep, onNavigate, onBack, onClose }: Props):
             <View style={styles.stepperMargin} />
           </>
         )}
-        <NextButton currentStep={currentStep} onNavigate={onNavigate} />
+        <NextButton
+          currentStep={currentStep}
+          reachableCount={reachableCount}
+          onNavigate={onNavigate}
+        />
       </HeaderBar>
       {!isWide && !isPhone && (
         <View style={styles.stepperBar}>

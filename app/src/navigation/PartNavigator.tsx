@@ -49,12 +49,7 @@ export function PartNavigator({ navigation: rootNavigation }: Props): ReactNode 
           <>
             {name !== "Run" && (
               <>
-                <PartHeader
-                  currentStep={name}
-                  onNavigate={(route) => navigation.navigate(route, undefined, { pop: true })}
-                  onBack={() => navigation.goBack()}
-                  onClose={closePart}
-                />
+                <PartHeader currentStep={name} navigation={navigation} onClose={closePart} />
                 <PartSyncNotice
                   onReview={(recordId) => rootNavigation.navigate("Sync", { recordId })}
                 />

@@ -25,7 +25,7 @@ type Props = StepSelectorProps & { partName: string; onRename: () => void; onClo
 /** The phone's stepper: the title of the current step, which opens a menu of all steps. */
 export function StepMenu({
   currentStep,
-  reachableSteps,
+  reachableCount,
   partName,
   onSelect,
   onRename,
@@ -39,11 +39,11 @@ export function StepMenu({
     total: PART_STEPS.length,
   });
   const options: MenuOption[] = [
-    ...PART_STEPS.map((step) => ({
+    ...PART_STEPS.map((step, index) => ({
       label: t(`part.steps.${step}`),
       icon: STEP_ICONS[step],
       isSelected: step === currentStep,
-      isDisabled: !reachableSteps.includes(step),
+      isDisabled: index >= reachableCount,
       onPress: () => onSelect(step),
     })),
     { label: t("part.renameTitle"), icon: "pencil-outline", onPress: onRename },

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
@@ -10,18 +10,23 @@ import { usePartHeaderStyles } from "./usePartHeaderStyles";
 
 export type StepSelectorProps = {
   currentStep: PartStep;
-  reachableSteps: PartStep[];
+  /** The steps that can be opened are the first `reachableCount`. */
+  reachableCount: number;
   onSelect: (step: PartStep) => void;
 };
 
-export function Stepper({ currentStep, reachableSteps, onSelect }: StepSelectorProps): ReactNode {
+export const Stepper = memo(function Stepper({
+  currentStep,
+  reachableCount,
+  onSelect,
+}: StepSelectorProps): ReactNode {
   const { t } = useTranslation();
   const styles = usePartHeaderStyles();
 
   function renderStep(step: PartStep, index: number): ReactNode {
     const isCurrent = step === currentStep;
-    const isReachable = reachableSteps.includes(step);
-    const isDone = index < Math.min(PART_STEPS.indexOf(currentStep), reachableSteps.length - 1);
+    const isReachable = index < reachableCount;
+    const isDone = index < Math.min(PART_STEPS.indexOf(currentStep), reachableCount - 1);
     const idleColor = isReachable ? "text" : "secondaryText";
     return (
       <TouchableRipple
@@ -64,4 +69,4 @@ export function Stepper({ currentStep, reachableSteps, onSelect }: StepSelectorP
       {PART_STEPS.map(renderStep)}
     </View>
   );
-}
+});

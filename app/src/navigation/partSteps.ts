@@ -13,9 +13,8 @@ function findLastReachableStep({ content, sizedPart, activeSequence }: OpenPart)
   return activeSequence ? "Program" : "Sequence";
 }
 
-export function listReachableSteps(openPart: OpenPart): PartStep[] {
-  if (openPart.isDeleted) return [];
-  return PART_STEPS.slice(0, PART_STEPS.indexOf(findLastReachableStep(openPart)) + 1);
+export function countReachableSteps(openPart: OpenPart): number {
+  return openPart.isDeleted ? 0 : PART_STEPS.indexOf(findLastReachableStep(openPart)) + 1;
 }
 
 /** A planned part opens on its Program, unless an earlier step has an error to fix. */

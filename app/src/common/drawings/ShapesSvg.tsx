@@ -1,4 +1,4 @@
-import { useId, type ReactNode } from "react";
+import { memo, useId, type ReactNode } from "react";
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop, Text } from "react-native-svg";
 
 import type { Size } from "../layout/useMeasuredSize";
@@ -8,32 +8,30 @@ import { TOOL_FILL, type Shape } from "./shapes";
 
 type Props = { shapes: readonly Shape[]; size: Size };
 
-function renderShape(shape: Shape, fill: string, key: number): ReactNode {
+const SvgShape = memo(function SvgShape(shape: Shape): ReactNode {
   switch (shape.kind) {
     case "path": {
       const { kind, ...attributes } = shape;
-      return (
-        <Path key={key} strokeLinecap="round" strokeLinejoin="round" {...attributes} fill={fill} />
-      );
+      return <Path strokeLinecap="round" strokeLinejoin="round" {...attributes} />;
     }
     case "circle": {
       const { kind, ...attributes } = shape;
-      return <Circle key={key} {...attributes} fill={fill} />;
+      return <Circle {...attributes} />;
     }
     case "rect": {
       const { kind, ...attributes } = shape;
-      return <Rect key={key} {...attributes} fill={fill} />;
+      return <Rect {...attributes} />;
     }
     case "text": {
       const { kind, text, weight, ...attributes } = shape;
       return (
-        <Text key={key} fontFamily={FONT_FAMILIES[weight]} {...attributes} fill={fill}>
+        <Text fontFamily={FONT_FAMILIES[weight]} {...attributes}>
           {text}
         </Text>
       );
     }
   }
-}
+});
 
 export function ShapesSvg({ shapes, size }: Props): ReactNode {
   const gradientId = useId().replace(/\W/g, "");
@@ -49,7 +47,7 @@ export function ShapesSvg({ shapes, size }: Props): ReactNode {
       )}
       {shapes.map((shape, index) => {
         const fill = shape.fill === TOOL_FILL ? `url(#${gradientId})` : (shape.fill ?? "none");
-        return renderShape(shape, fill, index);
+        return <SvgShape key={index} {...shape} fill={fill} />;
       })}
     </Svg>
   );

@@ -45,19 +45,38 @@ export function createPlanInput(
   };
 }
 
+/** A step that an edit leaves unchanged keeps its identity, so that its row is not redrawn. */
+const stepCache = new WeakMap<ShopPlanInput, Map<string, PlannedStep>>();
+
+/** Besides its own values, a step's scene depends on every bend's die and on which are formed. */
+function getStepKey({ steps }: Plan, stepIndex: number): string {
+  const bendStates = steps.map(
+    ({ bendIndex, dieId }, index) => `${bendIndex} ${dieId} ${index < stepIndex}`,
+  );
+  return JSON.stringify([steps[stepIndex], bendStates.sort()]);
+}
+
 /** Derives every value and drawing of a sequence from the current `input`. */
 export function createPlannedPart(
   input: ShopPlanInput,
   stepParameters: readonly StepParameters[],
 ): PlannedPart {
   const plan = evaluateSequence(input, stepParameters);
-  const steps = plan.steps.map((step, index) => ({
-    ...step,
-    punch: getTool(input.tools, step.punchId),
-    die: getTool(input.tools, step.dieId),
-    thicknessMm: input.part.thicknessMm,
-    scene: createStepScene(input, plan.steps, index),
-  }));
+  const stepsByKey = stepCache.get(input) ?? new Map<string, PlannedStep>();
+  stepCache.set(input, stepsByKey);
+
+  const steps = plan.steps.map((step, index) => {
+    const key = getStepKey(plan, index);
+    const plannedStep = stepsByKey.get(key) ?? {
+      ...step,
+      punch: getTool(input.tools, step.punchId),
+      die: getTool(input.tools, step.dieId),
+      thicknessMm: input.part.thicknessMm,
+      scene: createStepScene(input, plan.steps, index),
+    };
+    stepsByKey.set(key, plannedStep);
+    return plannedStep;
+  });
   return { input, plan, steps };
 }
 

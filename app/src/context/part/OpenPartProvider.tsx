@@ -4,7 +4,7 @@ import { useRequiredContext } from "../../common/hooks/useRequiredContext";
 import type { Machine, Material, Sequence, TestBend, Tool } from "../../services/api/records";
 import type { StoredPart } from "../../services/shop/partService";
 import type { DraftContent } from "./partContent";
-import { resolveSizedPart, type SizedPart } from "./sizedPart";
+import { createSizedPart, parsePart, type SizedPart } from "./sizedPart";
 import { usePartEditor, type PartEditor } from "./usePartEditor";
 import { usePartSequences, type PartSequences } from "./usePartSequences";
 
@@ -44,9 +44,13 @@ export function OpenPartProvider({
   const steps = partSequences.activeSequence?.steps;
   const editor = usePartEditor(stored, { partId, materials, tools, steps });
   const { content } = editor;
+  const parsedPart = useMemo(
+    () => parsePart(content, { partId, materials, tools }),
+    [content, partId, materials, tools],
+  );
   const sizedPart = useMemo(
-    () => resolveSizedPart(content, { partId, materials, tools, steps }),
-    [content, partId, materials, tools, steps],
+    () => parsedPart && createSizedPart(parsedPart, steps),
+    [parsedPart, steps],
   );
 
   const openPart = {

@@ -26,12 +26,14 @@ function useMachine({ activeSequence, machines }: OpenPart): Machine | undefined
 /** `input` needs a sized part and a machine. `planned` needs a sequence too. */
 export function usePlannedPart(): { input?: ShopPlanInput; planned?: PlannedPart } {
   const openPart = useOpenPart();
-  const { sizedPart, testBends, activeSequence } = openPart;
+  const { sizedPart, material, tools, testBends, activeSequence } = openPart;
   const machine = useMachine(openPart);
-  const input = useMemo(() => {
-    if (!sizedPart?.isProfileValid || !machine) return undefined;
-    return createPlanInput(sizedPart, machine, testBends);
-  }, [sizedPart, machine, testBends]);
+  const part = sizedPart?.isProfileValid ? sizedPart.part : undefined;
+  const input = useMemo(
+    () =>
+      part && material && machine && createPlanInput({ part, material, tools }, machine, testBends),
+    [part, material, tools, machine, testBends],
+  );
   const steps = activeSequence?.steps;
   const planned = useMemo(() => input && steps && createPlannedPart(input, steps), [input, steps]);
   return { input, planned };

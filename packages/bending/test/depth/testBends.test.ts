@@ -36,7 +36,7 @@ test("a test bend that hit its target keeps its depth", () => {
   expect(calculateProgramDepth([createTestBend(90, 6.5)])).toBe(6.5);
 });
 
-test.each([{ thicknessMm: 1.5 }, { dieId: "die-v20-85" }, { punchId: "punch-gooseneck" }])(
+test.each([{ thicknessMm: 1.5 }, { dieId: "die-v25-85" }, { punchId: "punch-gooseneck" }])(
   "a test bend with %j does not apply",
   (overrides) => {
     expect(calculateProgramDepth([createTestBend(90, 6.5, overrides)])).toBe(

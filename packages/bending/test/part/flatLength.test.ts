@@ -52,7 +52,7 @@ describe("flat length", () => {
   });
 
   it.each([
-    ["sequence", 20, tools, [createStep(0, "start", { dieId: "die-v20-85" })]],
+    ["sequence", 25, tools, [createStep(0, "start", { dieId: "die-v25-85" })]],
     ["preferredDie", 16, tools, undefined],
     ["thickness", 16.8, [], undefined],
   ])("takes the die opening from %s", (expectedSource, expectedOpeningMm, ownedTools, steps) => {

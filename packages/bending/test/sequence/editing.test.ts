@@ -37,7 +37,7 @@ test.each([
   },
 );
 
-test.each([{ gaugeSide: "end" }, { dieId: "die-v20-85" }, { punchReversed: true }])(
+test.each([{ gaugeSide: "end" }, { dieId: "die-v25-85" }, { punchReversed: true }])(
   "the change %j clears the correction",
   (changes) => {
     expect(updateStep(corrected[0], changes).backgaugeCorrectionMm).toBeUndefined();
