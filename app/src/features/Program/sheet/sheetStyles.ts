@@ -50,6 +50,9 @@ export const SHEET_STYLES = html`<style>
     text-align: left;
     overflow-wrap: break-word;
   }
+  td svg {
+    max-width: none;
+  }
   tbody {
     border-top: 1px solid ${outline};
     break-inside: avoid;
