@@ -84,8 +84,11 @@ func TestKillDuringWritesLosesNoAcknowledgedWrite(t *testing.T) {
 		writers.Go(func() {
 			for {
 				response, err := sendUpdate(admin, part, acknowledgedVersions[index])
-				if err != nil || !assert.Equal(t, http.StatusOK, response.Status) || !assert.NoError(t, response.Validate()) {
+				if err != nil || !assert.Equal(t, http.StatusOK, response.Status) {
 					return
+				}
+				if err := response.Validate(); err != nil {
+					t.Errorf("response violates the contract: %v", err)
 				}
 				acknowledgedVersions[index]++
 				if writeCount.Add(1) == writeCountBeforeKill {
