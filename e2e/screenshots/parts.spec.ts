@@ -46,3 +46,19 @@ test("offline and conflict", async ({ page, shop, api, setup, network }) => {
   await tapButton(page, "Take server");
   await captureScreen(page, "sync-empty");
 });
+
+test("loading", async ({ page, shop }) => {
+  await page.route("**/changes*", () => {});
+  await signIn(page, shop.administrator);
+  await expect(page.getByText("Loading your shop's parts…")).toBeVisible();
+  await captureScreen(page, "parts-loading");
+});
+
+test("crash", async ({ page }) => {
+  await expect(getButton(page, "Sign in")).toBeVisible();
+  // A second tab cannot open the database.
+  const secondTab = await page.context().newPage();
+  await secondTab.goto(page.url());
+  await expect(getButton(secondTab, "Restart Bendline")).toBeVisible();
+  await captureScreen(secondTab, "crash");
+});
