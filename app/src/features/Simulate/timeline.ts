@@ -8,7 +8,7 @@ export const PHASES = ["handle", "load", "pinch", "bend", "release"] as const;
 const PHASE_SPAN = 1 / PHASES.length;
 const BEND_KEYFRAME_COUNT = 16;
 /** Where the operator holds the part between bends, in mm from its position on the die. */
-const HOLD_OFFSET = { x: -30, y: 8 };
+export const HOLD_OFFSET = { x: -30, y: 8 };
 const NO_OFFSET = { x: 0, y: 0 };
 
 /** In the machine frame. `coordinates` alternates x and y along the sheet's centre line. */
@@ -47,7 +47,7 @@ function createHandlingKeyframes(
   const poses = [
     previousStep
       ? toCoordinates(previousStep.scene.getReleasedPose())
-      : toCoordinates(pose, { ...HOLD_OFFSET, x: 1.5 * HOLD_OFFSET.x }),
+      : toCoordinates(pose, { ...HOLD_OFFSET, y: 0 }),
     toCoordinates(pose, HOLD_OFFSET, mirror),
     ...(step.rotate ? [toCoordinates(pose, HOLD_OFFSET, { ...mirror, x: 1 })] : []),
     ...(step.flip ? [toCoordinates(pose, HOLD_OFFSET)] : []),

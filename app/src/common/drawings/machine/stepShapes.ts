@@ -28,7 +28,7 @@ export type StepPicture = {
 };
 
 /** The region that holds the tools, the finger's tip and the part over its stroke. */
-function calculateStepBounds({ scene, punch }: PlannedStep, maxReach: number): Bounds {
+export function calculateStepBounds({ scene, punch }: PlannedStep, maxReach: number): Bounds {
   const { heightMm } = punch;
   const maxReachMm = maxReach * heightMm;
   const partPoints = [0, 0.5, 1].flatMap(

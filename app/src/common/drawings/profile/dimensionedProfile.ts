@@ -75,8 +75,13 @@ function createBendLabels(
     const { point, normal } = drawing.bendMarkers[index];
     const labelSize = { width: estimateTextWidth(text, fontSize), height: fontSize };
     const offset = { x: normal.x * (labelSize.width + fontSize), y: -normal.y * 2 * fontSize };
-    const center = translatePoint(projectPoint(point, viewport), offset, Math.SQRT1_2);
-    const box = layout.reserveNearestBox({ ...labelSize, center }, MAX_BEND_LABEL_DISTANCE);
+    const [outside, inside] = [1, -1].map((side) => ({
+      ...labelSize,
+      center: translatePoint(projectPoint(point, viewport), offset, side * Math.SQRT1_2),
+    }));
+    const box =
+      layout.reserveNearestBox(outside, MAX_BEND_LABEL_DISTANCE) ??
+      layout.reserveNearestBox(inside, MAX_BEND_LABEL_DISTANCE);
     return box ? createLabel(text, box.center, "middle", palette.secondaryText, fontSize) : [];
   });
 }
@@ -128,6 +133,8 @@ export function buildDimensionedProfile(
     const textFill = hasError && !isHighlighted ? palette.collision : palette.text;
     return placement ? createChip(text, placement.box.center, { fontSize, fill, textFill }) : [];
   });
+  for (const [start, end] of placements.flatMap((placement) => placement?.lines ?? []))
+    layout.reserveLine(start, end);
   const bendShapes = isCrowded
     ? []
     : createBendLabels(profile, viewport, layout, bendFontSize, palette);

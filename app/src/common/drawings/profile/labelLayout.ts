@@ -13,6 +13,8 @@ export type LabelBox = Size & { center: Point };
 export type LabelLayout = {
   /** Occupies `box` and returns true, unless it overlaps the part, a label or the canvas edge. */
   reserveBox(box: LabelBox): boolean;
+  /** Keeps later boxes off the segment from `start` to `end`. */
+  reserveLine(start: Point, end: Point): void;
   /** Occupies the free box nearest to `box`, at most `maxDistance` away. */
   reserveNearestBox(box: LabelBox, maxDistance?: number): LabelBox | undefined;
 };
@@ -59,11 +61,13 @@ export function createLabelLayout(
 ): LabelLayout {
   const margin = thickness / 2 + LABEL_GAP;
   const reservedBoxes: LabelBox[] = [];
+  const reservedLines: { start: Point; end: Point }[] = [];
 
   function reserveBox(box: LabelBox): boolean {
     const isFree =
       isInsideCanvas(box, canvas) &&
       !reservedBoxes.some((other) => doLabelsOverlap(box, other)) &&
+      !reservedLines.some(({ start, end }) => doesSegmentCrossBox(start, end, box, 0)) &&
       !centerLine.some(
         (end, index) => index > 0 && doesSegmentCrossBox(centerLine[index - 1], end, box, margin),
       );
@@ -86,5 +90,9 @@ export function createLabelLayout(
     return undefined;
   }
 
-  return { reserveBox, reserveNearestBox };
+  return {
+    reserveBox,
+    reserveLine: (start, end) => reservedLines.push({ start, end }),
+    reserveNearestBox,
+  };
 }

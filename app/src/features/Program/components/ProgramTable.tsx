@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { Badge } from "../../../common/components/Badge";
 import { Card } from "../../../common/components/Card";
@@ -58,34 +58,36 @@ export function ProgramTable({ program, rows }: { program: Program; rows: TableR
   }
 
   return (
-    <Card role="table" hasPadding={false}>
+    <Card role="table" hasPadding={false} style={styles.table}>
       <View role="row" style={[styles.cells, styles.header]}>
         {COLUMNS.map(renderHeaderCell)}
       </View>
-      {rows.map((row, index) => (
-        <View
-          key={index}
-          role="row"
-          style={[styles.row, hasStepError(row.step) && styles.errorRow]}
-        >
-          <View style={styles.cells}>
-            {COLUMNS.map((column) => (
-              <View
-                key={column}
-                role="cell"
-                style={[styles[column], column === "step" ? styles.stepCell : styles.cell]}
-              >
-                {renderCell(row, index, column)}
-              </View>
-            ))}
-          </View>
-          {row.description.issues.length > 0 && (
-            <View style={styles.issues}>
-              <IssueList issues={row.description.issues} />
+      <ScrollView alwaysBounceVertical={false} persistentScrollbar>
+        {rows.map((row, index) => (
+          <View
+            key={index}
+            role="row"
+            style={[styles.row, hasStepError(row.step) && styles.errorRow]}
+          >
+            <View style={styles.cells}>
+              {COLUMNS.map((column) => (
+                <View
+                  key={column}
+                  role="cell"
+                  style={[styles[column], column === "step" ? styles.stepCell : styles.cell]}
+                >
+                  {renderCell(row, index, column)}
+                </View>
+              ))}
             </View>
-          )}
-        </View>
-      ))}
+            {row.description.issues.length > 0 && (
+              <View style={styles.issues}>
+                <IssueList issues={row.description.issues} />
+              </View>
+            )}
+          </View>
+        ))}
+      </ScrollView>
     </Card>
   );
 }

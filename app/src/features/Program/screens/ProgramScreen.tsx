@@ -1,6 +1,6 @@
 import { setBackgaugeCorrection } from "@bendline/bending";
 import { useState, type ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { Button } from "../../../common/components/Button";
 import { Notice } from "../../../common/components/Notice";
@@ -24,6 +24,9 @@ import { useToolConfirmations } from "../hooks/useToolConfirmations";
 import { createProgram, getCells } from "../program";
 import { useProgramStyles } from "../styles/useProgramStyles";
 
+/** From this height only the table's rows scroll, so its labels and the corrections stay in view. */
+const MIN_SCROLLING_TABLE_WINDOW_HEIGHT = 740;
+
 type Props = { planned: PlannedPart; sequence: PartSequence; onOpenSequence: () => void };
 
 function ProgramView({ planned, sequence, onOpenSequence }: Props): ReactNode {
@@ -43,6 +46,8 @@ function ProgramView({ planned, sequence, onOpenSequence }: Props): ReactNode {
   const reference = unconfirmedStep ? undefined : machine.ramReference;
   const program = createProgram(planned, reference, context);
   const { isCorrected, ...depthStatus } = program.depthStatus;
+  const isTableScrolling =
+    useWindowDimensions().height >= MIN_SCROLLING_TABLE_WINDOW_HEIGHT && !isPhone;
   const Steps = isPhone ? ProgramCards : ProgramTable;
   const rows = steps.map((step, index) => ({
     step,
@@ -60,7 +65,10 @@ function ProgramView({ planned, sequence, onOpenSequence }: Props): ReactNode {
 
   return (
     <Screen hasPadding={false}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        scrollEnabled={!isTableScrolling}
+        contentContainerStyle={[styles.content, isTableScrolling && styles.fill]}
+      >
         <ProgramSummary planned={planned} program={program} />
         {program.error && (
           <Notice

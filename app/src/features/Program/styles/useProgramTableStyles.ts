@@ -6,6 +6,7 @@ const VALUE_HEIGHT = 48;
 export const useProgramTableStyles = createStylesHook(({ palette, isWide, isPhone }) => {
   const valueColumn = { alignItems: "flex-end" } as const;
   return {
+    table: { flexShrink: 1 },
     header: { paddingVertical: 10, backgroundColor: palette.selectedCard },
     cells: {
       flexDirection: "row",

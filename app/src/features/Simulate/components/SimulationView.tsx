@@ -4,24 +4,44 @@ import Animated from "react-native-reanimated";
 
 import { GestureArea } from "../../../common/components/GestureArea";
 import { IconButton } from "../../../common/components/IconButton";
-import { fitStepView } from "../../../common/drawings/machine/stepShapes";
+import type { MachineView } from "../../../common/drawings/machine/machineShapes";
+import { calculateStepBounds } from "../../../common/drawings/machine/stepShapes";
+import { fitViewport } from "../../../common/drawings/viewport";
 import type { Size } from "../../../common/layout/useMeasuredSize";
 import type { PlannedStep } from "../../../common/steps/plannedPart";
+import { DRAWING_PALETTE } from "../../../common/theme/palette";
 import type { Playback } from "../hooks/usePlayback";
 import { applyZoom, NO_ZOOM, useZoom } from "../hooks/useZoom";
 import { useSimulateStyles } from "../styles/useSimulateStyles";
+import { HOLD_OFFSET } from "../timeline";
 import { AnimatedMachine } from "./AnimatedMachine";
 
 /** The view of the tools is this many die openings tall. */
 const TOOL_VIEW_HEIGHT = 4;
+const VIEW_PADDING = 16;
 
 type Props = { step: PlannedStep; playback: Playback; size: Size; backgaugeText: string };
+
+/** Fits the whole stroke, the part in the operator's hands, and the open ram. */
+function fitAnimatedView(step: PlannedStep, size: Size): MachineView {
+  const bounds = calculateStepBounds(step, Infinity);
+  const animatedBounds = {
+    ...bounds,
+    minX: bounds.minX + HOLD_OFFSET.x,
+    maxY: bounds.maxY + step.scene.openPunchTipYMm,
+  };
+  return {
+    viewport: fitViewport(animatedBounds, size, VIEW_PADDING),
+    size,
+    palette: DRAWING_PALETTE,
+  };
+}
 
 export function SimulationView({ step, playback, size, backgaugeText }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useSimulateStyles();
   const { zoom, gestureStyle, gesture, setZoom } = useZoom(size);
-  const fittedView = useMemo(() => fitStepView(step, Infinity, size), [step, size]);
+  const fittedView = useMemo(() => fitAnimatedView(step, size), [step, size]);
   const view = useMemo(
     () => ({ ...fittedView, viewport: applyZoom(fittedView.viewport, zoom) }),
     [fittedView, zoom],
