@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { Button as PaperButton } from "react-native-paper";
 
 import { useDelayedFlag } from "../hooks/useDelayedFlag";
@@ -59,32 +59,36 @@ export function Button({
     if (!isPending) onPress();
   }
 
+  // On iOS, Paper splits a button's style over two views, which breaks a maximum width.
   return (
-    <PaperButton
-      compact
-      mode={container ? "contained" : "text"}
-      buttonColor={container && palette[container]}
-      textColor={palette[content]}
-      icon={icon && (() => <Icon name={icon} color={isDisabled ? "outline" : content} />)}
-      loading={isSpinnerVisible}
-      disabled={isDisabled}
-      accessibilityLabel={accessibilityLabel}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      onPress={handlePress}
-      style={[styles.button, style]}
-      contentStyle={[
-        isCompact ? styles.compactContent : styles.content,
-        isIconTrailing && styles.reversedContent,
-      ]}
-      labelStyle={[isCompact ? TYPESCALE.labelLarge : TYPESCALE.titleMedium, styles.label]}
-    >
-      {label}
-    </PaperButton>
+    <View style={[styles.container, style]}>
+      <PaperButton
+        compact
+        mode={container ? "contained" : "text"}
+        buttonColor={container && palette[container]}
+        textColor={palette[content]}
+        icon={icon && (() => <Icon name={icon} color={isDisabled ? "outline" : content} />)}
+        loading={isSpinnerVisible}
+        disabled={isDisabled}
+        accessibilityLabel={accessibilityLabel}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        onPress={handlePress}
+        style={styles.button}
+        contentStyle={[
+          isCompact ? styles.compactContent : styles.content,
+          isIconTrailing && styles.reversedContent,
+        ]}
+        labelStyle={[isCompact ? TYPESCALE.labelLarge : TYPESCALE.titleMedium, styles.label]}
+      >
+        {label}
+      </PaperButton>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: FIELD_RADIUS, maxWidth: "100%" },
+  container: { maxWidth: "100%" },
+  button: { borderRadius: FIELD_RADIUS },
   content: { minHeight: CONTROL_HEIGHT, paddingHorizontal: 12 },
   compactContent: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 8 },
   label: { flexShrink: 1 },

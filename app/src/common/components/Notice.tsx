@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
+import { useAnnouncement } from "../hooks/useAnnouncement";
+import { joinDetails } from "../text/joinDetails";
 import { FIELD_RADIUS } from "../theme/metrics";
 import { usePalette } from "../theme/themes";
 import { TONE_COLORS, type Tone } from "../theme/tones";
@@ -31,6 +33,7 @@ export function Notice({ tone, title, message, icon, action, style }: Props): Re
   const palette = usePalette();
   const { container, content } = TONE_COLORS[tone];
   const defaults = TONE_DEFAULTS[tone];
+  useAnnouncement(tone === "error" ? joinDetails(title, message) : undefined);
   const colors = {
     backgroundColor: palette[container],
     borderColor: palette[tone === "error" ? "error" : container],

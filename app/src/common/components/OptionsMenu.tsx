@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View, type StyleProp, type ViewStyle } from "react-native";
+import { Keyboard, View, type StyleProp, type ViewStyle } from "react-native";
 import { Menu } from "react-native-paper";
 
+import { useBackButton } from "../hooks/useBackButton";
 import { createStylesHook } from "../theme/createStylesHook";
 import { CONTROL_HEIGHT, FIELD_RADIUS, MAX_FONT_SCALE } from "../theme/metrics";
 import type { Palette } from "../theme/palette";
@@ -36,6 +37,13 @@ export function OptionsMenu({ options, renderAnchor, style }: Props): ReactNode 
   const palette = usePalette();
   const [isOpen, setIsOpen] = useState(false);
 
+  useBackButton(isOpen, () => setIsOpen(false));
+
+  function openMenu(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   function renderOption(option: MenuOption, index: number): ReactNode {
     const { icon } = option;
     const color = getOptionColor(option);
@@ -64,7 +72,7 @@ export function OptionsMenu({ options, renderAnchor, style }: Props): ReactNode 
   // early tap. Mounting it only while open avoids both.
   return (
     <View style={style}>
-      {renderAnchor(() => setIsOpen(true))}
+      {renderAnchor(openMenu)}
       {isOpen && (
         <View style={styles.menuPosition}>
           <Menu

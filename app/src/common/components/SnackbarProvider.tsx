@@ -5,13 +5,14 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Snackbar } from "react-native-paper";
 
 import { useRequiredContext } from "../hooks/useRequiredContext";
 import { FIELD_RADIUS, MAX_FONT_SCALE } from "../theme/metrics";
 
 const DURATION_MS = 5000;
+const MAX_WIDTH = 560;
 
 type SnackbarAction = { label: string; onPress: () => void };
 type ShowSnackbar = (message: string, action?: SnackbarAction) => void;
@@ -20,6 +21,7 @@ type Entry = { id: number; message: string; action?: SnackbarAction };
 const SnackbarContext = createContext<ShowSnackbar | null>(null);
 
 export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
+  const width = Math.min(0.94 * useWindowDimensions().width, MAX_WIDTH);
   const [entry, setEntry] = useState<Entry | null>(null);
   const showSnackbar = useCallback<ShowSnackbar>((message, action) => {
     setEntry((previous) => ({ id: (previous?.id ?? 0) + 1, message, action }));
@@ -38,7 +40,7 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           onDismiss={() => setEntry((current) => (current === entry ? null : current))}
           wrapperStyle={styles.wrapper}
-          style={styles.snackbar}
+          style={[styles.snackbar, { width }]}
         >
           {entry.message}
         </Snackbar>
@@ -53,5 +55,5 @@ export function useSnackbar(): ShowSnackbar {
 
 const styles = StyleSheet.create({
   wrapper: { alignItems: "center" },
-  snackbar: { width: "94%", maxWidth: 560, marginBottom: 16, borderRadius: FIELD_RADIUS },
+  snackbar: { marginBottom: 16, borderRadius: FIELD_RADIUS },
 });

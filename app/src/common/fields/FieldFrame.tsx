@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewInstance, type ViewStyle } from "react-n
 
 import { Icon } from "../components/Icon";
 import { Text } from "../components/Text";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { createStylesHook } from "../theme/createStylesHook";
 
 export type FieldProps = {
@@ -53,6 +54,7 @@ export function FieldFrame({
 
 export function FieldError({ message }: { message: string }): ReactNode {
   const styles = useStyles();
+  useAnnouncement(message);
   return (
     <View accessible role="alert" aria-live="polite" style={styles.error}>
       <Icon name="alert-circle" size={18} color="error" />

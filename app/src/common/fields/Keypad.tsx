@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import { useStore } from "zustand";
 
+import { useBackButton } from "../hooks/useBackButton";
 import { createStylesHook } from "../theme/createStylesHook";
 import { MIN_TOUCH_SIZE } from "../theme/metrics";
 import { useUnits } from "../units/UnitsProvider";
@@ -30,6 +31,7 @@ export const Keypad = memo(function Keypad({ isPersistent = false, style }: Prop
   const { decimalSign } = useUnits();
   const state = useStore(useKeypadStore());
   const field = selectActiveField(state);
+  useBackButton(field !== undefined && !isPersistent, () => state.hideKeypad());
   if (!field && !isPersistent) return null;
 
   const hasNextField = selectNextField(state) !== undefined;

@@ -2,7 +2,13 @@ import { MM_PER_INCH } from "@bendline/bending";
 import type { TFunction } from "i18next";
 import { useEffect, useEffectEvent, useId, useRef, useState, type Ref } from "react";
 import { useTranslation } from "react-i18next";
-import type { TextInputInstance, TextInputProps, ViewInstance } from "react-native";
+import {
+  Platform,
+  type TextInputInstance,
+  type TextInputProps,
+  type ViewInstance,
+} from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 
 import { useDelayedFlag } from "../hooks/useDelayedFlag";
@@ -69,6 +75,8 @@ export function useNumberInput(options: NumberInputOptions, quantity: Quantity):
   function activate(): void {
     if (isReadOnly || store.getState().activeFieldId === id) return;
     store.getState().setActiveField(id);
+    // Android leaves the soft keyboard of the previous field open.
+    if (Platform.OS === "android") void KeyboardController.dismiss({ keepFocus: true });
     setEditSource("none");
     scrollIntoView(frameRef);
     options.onActivate?.();

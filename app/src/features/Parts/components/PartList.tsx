@@ -61,6 +61,7 @@ export function PartList({ items, onEndReached, onOpen }: Props): ReactNode {
           />
         )}
         windowSize={5}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         refreshControl={

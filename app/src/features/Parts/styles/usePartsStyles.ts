@@ -38,7 +38,7 @@ export const usePartsStyles = createStylesHook(({ palette, isPhone }) => {
     search: {
       flexGrow: isPhone ? 1 : 0,
       flexShrink: 1,
-      flexBasis: 420,
+      width: 420,
       borderRadius: FIELD_RADIUS,
       borderWidth: 1,
       borderColor: palette.outline,

@@ -3,6 +3,9 @@ import { FIELD_RADIUS } from "../../../common/theme/metrics";
 
 export const useRunStyles = createStylesHook(({ palette, gutter, isPhone, isSideBySide }) => {
   const gap = isPhone ? 8 : 12;
+  // Not flexBasis: after a rotation, Yoga reuses the basis that it measured in the other direction.
+  const leftColumn = isSideBySide ? { flexGrow: 1.15, width: 0 } : {};
+  const rightColumn = isSideBySide ? { flexGrow: 1, width: 0 } : {};
   return {
     fill: { flex: 1 },
     start: { flex: 1, flexDirection: isSideBySide ? "row" : "column", gap: gutter },
@@ -17,8 +20,8 @@ export const useRunStyles = createStylesHook(({ palette, gutter, isPhone, isSide
       flexDirection: isSideBySide ? "row" : "column",
       gap: isSideBySide ? gutter : gap,
     },
-    drawingColumn: { flexGrow: 1.15, flexBasis: isSideBySide ? 0 : "auto", gap },
-    valueColumn: { flexGrow: isSideBySide ? 1 : 0, flexBasis: isSideBySide ? 0 : "auto", gap },
+    drawingColumn: { flexGrow: 1, gap, ...leftColumn },
+    valueColumn: { gap, ...rightColumn },
     drawing: { flexGrow: 1, minHeight: isSideBySide ? 0 : 130 },
     axis: { flexGrow: 1 },
     banner: {
@@ -45,8 +48,8 @@ export const useRunStyles = createStylesHook(({ palette, gutter, isPhone, isSide
       alignItems: isSideBySide ? "center" : "stretch",
       gap: isSideBySide ? gutter : gap,
     },
-    correctionButtons: { flexGrow: isSideBySide ? 1.15 : 0, flexBasis: isSideBySide ? 0 : "auto" },
-    stepButtons: { flexGrow: isSideBySide ? 1 : 0, flexBasis: isSideBySide ? 0 : "auto" },
+    correctionButtons: leftColumn,
+    stepButtons: rightColumn,
     nextButton: {
       flex: 1,
       alignItems: "center",

@@ -49,7 +49,7 @@ export function EditorPanel({ preview, footer, isNarrow = false, children }: Pro
 const useStyles = createStylesHook(({ gutter, isPhone }) => ({
   panel: { flex: 1, gap: 6 },
   row: { flexDirection: "row", gap: gutter },
-  sidePreview: { flex: 1, justifyContent: "flex-end" },
+  sidePreview: { flexGrow: 1, width: 0, justifyContent: "flex-end" },
   topPreview: { height: isPhone ? "34%" : "41%" },
   shortPreview: { height: isPhone ? "22%" : "28%" },
   form: { flex: 1, gap: 8 },

@@ -58,7 +58,9 @@ export const useSimulateStyles = createStylesHook(
       },
       badges: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
       axes: { flexGrow: 1, flexDirection: isSideBySide ? "column" : "row", gap: isPhone ? 6 : 12 },
-      axis: isSideBySide ? { flexGrow: 1 } : { flex: 1, justifyContent: "space-between" },
+      axis: isSideBySide
+        ? { flexGrow: 1 }
+        : { flexGrow: 1, width: 0, justifyContent: "space-between" },
       otherValues: {
         flexDirection: "row",
         paddingVertical: isPhone ? 6 : 14,
