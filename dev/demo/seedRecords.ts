@@ -29,7 +29,7 @@ function saveRecords<Name extends SetupCollection>(
 }
 
 export async function seedStarterSet(api: ApiClient): Promise<ShopSetup> {
-  const { machines, materials, tools } = createStarterSet(randomUUID);
+  const { machines, materials, tools } = createStarterSet(() => randomUUID());
   return {
     machines: await saveRecords(api, "machines", machines),
     materials: await saveRecords(api, "materials", materials),

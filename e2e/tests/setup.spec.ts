@@ -1,17 +1,25 @@
 import { seedPlannedPart } from "@bendline/dev/demo/seedRecords";
 
 import { createDxf, explodeOutline, PUNCH } from "../../app/test/features/Setup/dxf/dxfFiles";
+import { selectInches } from "../support/accountActions";
 import {
   enterNumber,
   enterText,
   getButton,
   getField,
   openPart,
+  signIn,
   tapButton,
   tapMenuItem,
 } from "../support/actions";
 import { expect, test } from "../support/fixtures";
-import { chooseDxfFile, chooseOption, openRecord, openSetup } from "../support/setupActions";
+import {
+  chooseDxfFile,
+  chooseOption,
+  openRecord,
+  openSetup,
+  selectTab,
+} from "../support/setupActions";
 
 test("adds the starter set to an empty shop with one tap", async ({ page, shop, api }) => {
   await openSetup(page, shop.administrator, "Machines");
@@ -159,4 +167,37 @@ test("deletes a die in use, and its part still has a program", async ({
   await openPart(page, "Channel");
   await expect(page.getByText("Depth (Y)").first()).toBeVisible();
   await expect(page.getByText("V16 85°").first()).toBeVisible();
+});
+
+test("renames a metric die whose opening is changed in inches", async ({ page, shop, setup }) => {
+  await signIn(page, shop.administrator);
+  await selectInches(page);
+  await tapButton(page, "Setup");
+  await selectTab(page, "Tools");
+  await openRecord(page, setup.tools[7].name);
+
+  await enterNumber(page, "V opening", ".75");
+
+  await expect(getField(page, "Name")).toHaveValue("V19.05 85°");
+});
+
+test("adds the starter set once when two devices add it", async ({
+  page,
+  shop,
+  api,
+  network,
+  openDevice,
+}) => {
+  await openSetup(page, shop.administrator, "Tools");
+  await expect(getButton(page, "Add starter set")).toBeVisible();
+  network.disconnect();
+  const { page: secondPage } = await openDevice();
+  await openSetup(secondPage, shop.administrator, "Tools");
+
+  for (const devicePage of [page, secondPage]) await tapButton(devicePage, "Add starter set");
+  await expect(page.getByText("Waiting to sync").first()).toBeVisible();
+  network.reconnect();
+
+  await expect(page.getByText(/Waiting to sync|Conflict/)).toHaveCount(0);
+  expect(await api.listRecords("tools")).toHaveLength(19);
 });

@@ -18,8 +18,10 @@ export function useQueue(): UseQueryResult<QueueEntry[]> {
 
 /** False while an unsent edit is about to be sent, when a "waiting" badge would only flash. */
 export function useIsSyncDelayed(): boolean {
-  return useStore(
+  const hasFailed = useStore(
     useShop().sync.store,
     (state) => !state.isOnline || state.errorCode !== undefined,
   );
+  const { data: queue = [] } = useQueue();
+  return hasFailed || queue.some(({ isBlocked }) => isBlocked);
 }

@@ -1,8 +1,11 @@
 import type { TFunction } from "i18next";
-import { useTranslation } from "react-i18next";
 
 import type { RootStackParamList } from "../common/routes";
+import type { TextContext } from "../common/steps/describeIssue";
+import { useTextContext } from "../common/steps/useTextContext";
 import { joinDetails } from "../common/text/joinDetails";
+import { formatQuantity } from "../common/units/formatQuantity";
+import { LENGTH } from "../common/units/quantities";
 import { isLive } from "../services/api/recordRules";
 import type { Part } from "../services/api/records";
 import type { ShopServices } from "../services/shop/openShop";
@@ -12,6 +15,7 @@ export type RunProgress = {
   /** Null between two pieces. */
   stepIndex: number | null;
   stepCount: number;
+  blankLengthMm: number;
   completedPieceCount: number;
   /** Null when the operator entered no count. */
   pieceCount: number | null;
@@ -19,7 +23,7 @@ export type RunProgress = {
 
 type UnfinishedRun = {
   partName: string;
-  /** `Step 3 of 4 · piece 3 of 20` */
+  /** `Step 3 of 4 · piece 3 of 20 · blank 186.10 mm` */
   progressText: string;
   routeParams: RootStackParamList["Part"];
 };
@@ -50,8 +54,13 @@ export function formatRunPiece(progress: RunProgress, t: TFunction): string {
     : t("run.progress.pieceOf", { number, total });
 }
 
-export function formatRunProgress(progress: RunProgress, t: TFunction): string {
-  return joinDetails(formatRunStep(progress, t), formatRunPiece(progress, t));
+export function formatRunProgress(progress: RunProgress, { t, lengthUnit }: TextContext): string {
+  const length = formatQuantity(progress.blankLengthMm, LENGTH[lengthUnit]);
+  return joinDetails(
+    formatRunStep(progress, t),
+    formatRunPiece(progress, t),
+    t("run.progress.blank", { length }),
+  );
 }
 
 async function findLastRun({
@@ -67,12 +76,12 @@ async function findLastRun({
 
 /** The run that was last worked on with this device, until it is ended or its part is deleted. */
 export function useUnfinishedRun(): UnfinishedRun | undefined {
-  const { t } = useTranslation();
+  const context = useTextContext();
   const { data } = useShopQuery(["unfinishedRun"], ["localState", "parts"], findLastRun);
   if (!data) return undefined;
   return {
     partName: data.part.name,
-    progressText: formatRunProgress(data.progress, t),
+    progressText: formatRunProgress(data.progress, context),
     routeParams: { partId: data.part.id, screen: "Run", params: { shouldResume: true } },
   };
 }

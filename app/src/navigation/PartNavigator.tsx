@@ -61,7 +61,11 @@ export function PartNavigator({ navigation: rootNavigation }: Props): ReactNode 
       }}
       screenLayout={({ route, navigation, children }) => (
         <TopRouteOnly routeKey={route.key}>
-          <StepGuard route={route.name} onSize={() => navigation.popTo("Size")} onClose={closePart}>
+          <StepGuard
+            route={route.name}
+            onOpenStep={(step) => navigation.popTo(step)}
+            onClose={closePart}
+          >
             {children}
           </StepGuard>
         </TopRouteOnly>

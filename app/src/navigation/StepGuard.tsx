@@ -4,15 +4,19 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../common/components/Button";
 import { EmptyState } from "../common/components/EmptyState";
 import { KeypadProvider } from "../common/fields/KeypadProvider";
-import type { PartRoute } from "../common/routes";
+import type { PartRoute, PartStep } from "../common/routes";
 import { useOpenPart } from "../context/part/OpenPartProvider";
 
 const SIZED_ROUTES: PartRoute[] = ["Adjust", "Sequence", "Simulate", "Program"];
 
-type Props = PropsWithChildren<{ route: PartRoute; onSize: () => void; onClose: () => void }>;
+type Props = PropsWithChildren<{
+  route: PartRoute;
+  onOpenStep: (step: PartStep) => void;
+  onClose: () => void;
+}>;
 
 /** Shows a step only for a part that it can work on, and commits the part when the step is left. */
-export function StepGuard({ route, onSize, onClose, children }: Props): ReactNode {
+export function StepGuard({ route, onOpenStep, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { isDeleted, sizedPart, commitContent } = useOpenPart();
   const commitOnUnmount = useEffectEvent(commitContent);
@@ -37,7 +41,18 @@ export function StepGuard({ route, onSize, onClose, children }: Props): ReactNod
         title={t("part.notSized.title")}
         message={t("part.notSized.message")}
       >
-        <Button label={t("part.notSized.action")} onPress={onSize} />
+        <Button label={t("part.notSized.action")} onPress={() => onOpenStep("Size")} />
+      </EmptyState>
+    );
+  }
+  if (SIZED_ROUTES.includes(route) && route !== "Adjust" && !sizedPart?.isBlankValid) {
+    return (
+      <EmptyState
+        icon="ruler"
+        title={t("part.invalidBlank.title")}
+        message={t("part.invalidBlank.message")}
+      >
+        <Button label={t("part.invalidBlank.action")} onPress={() => onOpenStep("Adjust")} />
       </EmptyState>
     );
   }

@@ -6,8 +6,8 @@ import { findSetting, storeSetting } from "./database/settings";
 export type Preferences = {
   /** Absent until the user chooses one. */
   lengthUnit?: "mm" | "inch";
-  /** The angle that is typed on Size. Default: the bend angle. */
-  angleConvention?: "bend" | "inside";
+  /** The angle that is typed on Size. */
+  angleConvention: "bend" | "inside";
   themeMode: "light" | "dark" | "automatic";
 };
 
@@ -20,7 +20,11 @@ export type PreferenceService = {
 
 export async function createPreferenceService(database: Database): Promise<PreferenceService> {
   const stored = await database.read((orm) => findSetting<Preferences>(orm, "preferences"));
-  const store = createStore<Preferences>(() => ({ themeMode: "automatic", ...stored }));
+  const store = createStore<Preferences>(() => ({
+    themeMode: "automatic",
+    angleConvention: "bend",
+    ...stored,
+  }));
   return {
     store,
     update(changes): Promise<void> {

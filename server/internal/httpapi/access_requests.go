@@ -19,8 +19,9 @@ func (s *Server) CreateAccessRequest(
 	if err != nil {
 		return nil, err
 	}
-	accessRequest, err := s.store.CreateAccessRequest(ctx, store.Application{
+	accessRequest, err := s.store.CreateAccessRequest(ctx, store.AccessRequestInput{
 		UserID:    getCaller(ctx).UserID,
+		SessionID: getCaller(ctx).SessionID,
 		Name:      name,
 		ShopName:  shopName,
 		ShopCode:  auth.NormalizeCode(getValueOrZero(request.Body.ShopCode)),

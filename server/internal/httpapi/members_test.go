@@ -44,6 +44,16 @@ func TestRemovedMemberSeesOnlyItsStatus(t *testing.T) {
 	require.Nil(t, actualAccount.Role)
 }
 
+func TestNewRequestOfARemovedMemberRevokesItsOtherSessions(t *testing.T) {
+	formerTablet := addRemovedMember(startShop(t))
+	phone := formerTablet.CreateSession()
+
+	phone.RequestAccess(api.AccessRequestInput{Name: "Applicant", ShopName: "Next Shop"})
+
+	phone.Get("/me").RequireSuccess()
+	formerTablet.Get("/me").RequireProblem(api.ProblemCodeUnauthenticated)
+}
+
 func TestRemovalKeepsTheMembersRecords(t *testing.T) {
 	shop := startShop(t)
 	member := shop.AddMember(api.RoleSetup)

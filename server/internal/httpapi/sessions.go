@@ -18,11 +18,11 @@ func (s *Server) Register(ctx context.Context, request api.RegisterRequestObject
 	if err != nil {
 		return nil, err
 	}
-	password, err := s.store.CreateUser(ctx, username, passwordHash)
+	credential, err := s.store.CreateUser(ctx, username, passwordHash)
 	if err != nil {
 		return nil, err
 	}
-	tokens, err := s.startSession(ctx, password)
+	tokens, err := s.startSession(ctx, credential)
 	return api.Register201JSONResponse(tokens), err
 }
 

@@ -10,9 +10,10 @@ import (
 	"bendline/server/internal/store/db"
 )
 
-// Application is what an applicant enters. ShopCode is normalized, and empty when absent.
-type Application struct {
+// AccessRequestInput is what an applicant enters. ShopCode is normalized, and empty when absent.
+type AccessRequestInput struct {
 	UserID    uuid.UUID
+	SessionID uuid.UUID
 	Name      string
 	ShopName  string
 	ShopCode  string
@@ -21,29 +22,33 @@ type Application struct {
 
 // CreateAccessRequest replaces the applicant's earlier request. The new one has a new ID, so an
 // administrator never approves values that changed after they were displayed.
-func (s *Store) CreateAccessRequest(ctx context.Context, application Application) (api.AccessRequest, error) {
+func (s *Store) CreateAccessRequest(ctx context.Context, input AccessRequestInput) (api.AccessRequest, error) {
 	return runTransaction(ctx, s, readWrite, func(queries *db.Queries) (api.AccessRequest, error) {
-		user, err := queries.MarkUserPending(ctx, application.UserID, &application.Name)
+		user, err := queries.MarkUserPending(ctx, input.UserID, &input.Name)
 		if isNoRows(err) {
 			return api.AccessRequest{}, problem.New(api.ProblemCodeAlreadyMember,
-				"user %s is already a member of a shop", application.UserID)
+				"user %s is already a member of a shop", input.UserID)
 		}
 		if err != nil {
 			return api.AccessRequest{}, err
 		}
-		shopID, err := findRequestedShopID(ctx, queries, application)
+		shopID, err := findRequestedShopID(ctx, queries, input)
 		if err != nil {
 			return api.AccessRequest{}, err
 		}
 		if err := deleteAccessRequest(ctx, queries, user.ID); err != nil {
 			return api.AccessRequest{}, err
 		}
+		// A tablet of the applicant's former shop must not gain access to the next one.
+		if err := queries.DeleteOtherSessions(ctx, user.ID, input.SessionID); err != nil {
+			return api.AccessRequest{}, err
+		}
 		request, err := queries.CreateAccessRequest(ctx, db.CreateAccessRequestParams{
 			UserID:    user.ID,
 			ShopID:    shopID,
-			ShopName:  application.ShopName,
-			ShopCode:  application.ShopCode,
-			IsNewShop: application.IsNewShop,
+			ShopName:  input.ShopName,
+			ShopCode:  input.ShopCode,
+			IsNewShop: input.IsNewShop,
 		})
 		if err != nil {
 			return api.AccessRequest{}, err

@@ -41,18 +41,18 @@ func createShop(ctx context.Context, queries *db.Queries, name string) (db.Shop,
 	}
 }
 
-// findRequestedShopID returns the shop that decides an application, or nil for a new shop.
-func findRequestedShopID(ctx context.Context, queries *db.Queries, application Application) (*uuid.UUID, error) {
-	if application.ShopCode != "" {
-		shop, err := queries.GetShopByCode(ctx, application.ShopCode)
+// findRequestedShopID returns the shop that decides a request, or nil for a new shop.
+func findRequestedShopID(ctx context.Context, queries *db.Queries, input AccessRequestInput) (*uuid.UUID, error) {
+	if input.ShopCode != "" {
+		shop, err := queries.GetShopByCode(ctx, input.ShopCode)
 		if isNoRows(err) {
-			return nil, problem.New(api.ProblemCodeUnknownShopCode, "no shop has the code %q", application.ShopCode).
+			return nil, problem.New(api.ProblemCodeUnknownShopCode, "no shop has the code %q", input.ShopCode).
 				WithField("shopCode")
 		}
 		return &shop.ID, err
 	}
-	shops, err := queries.ListShopsByName(ctx, normalizeShopName(application.ShopName))
-	if err != nil || application.IsNewShop || len(shops) != 1 {
+	shops, err := queries.ListShopsByName(ctx, normalizeShopName(input.ShopName))
+	if err != nil || input.IsNewShop || len(shops) != 1 {
 		return nil, err
 	}
 	return &shops[0].ID, nil

@@ -1,9 +1,10 @@
-import { createContext, useMemo, type PropsWithChildren, type ReactNode } from "react";
+import { createContext, useMemo, useState, type PropsWithChildren, type ReactNode } from "react";
 
 import { useRequiredContext } from "../../common/hooks/useRequiredContext";
 import type { Machine, Material, Sequence, TestBend, Tool } from "../../services/api/records";
 import type { StoredPart } from "../../services/shop/partService";
 import type { DraftContent } from "./partContent";
+import { NO_SEQUENCE_EDITS, type SequenceEdits } from "./sequenceEdits";
 import { createSizedPart, parsePart, type SizedPart } from "./sizedPart";
 import { usePartEditor, type PartEditor } from "./usePartEditor";
 import { usePartSequences, type PartSequences } from "./usePartSequences";
@@ -24,6 +25,8 @@ export type OpenPart = PartEditor &
     isDeleted: boolean;
     material?: Material;
     sizedPart?: SizedPart;
+    sequenceEdits: SequenceEdits;
+    updateSequenceEdits(changes: Partial<SequenceEdits>): void;
   };
 
 type Props = PropsWithChildren<
@@ -44,6 +47,7 @@ export function OpenPartProvider({
   const steps = partSequences.activeSequence?.steps;
   const editor = usePartEditor(stored, { partId, materials, tools, steps });
   const { content } = editor;
+  const [sequenceEdits, setSequenceEdits] = useState(NO_SEQUENCE_EDITS);
   const parsedPart = useMemo(
     () => parsePart(content, { partId, materials, tools }),
     [content, partId, materials, tools],
@@ -53,7 +57,7 @@ export function OpenPartProvider({
     [parsedPart, steps],
   );
 
-  const openPart = {
+  const openPart: OpenPart = {
     ...editor,
     ...partSequences,
     ...shopRecords,
@@ -61,6 +65,8 @@ export function OpenPartProvider({
     isDeleted: stored.part?.deletedAt !== undefined && !editor.isDraft,
     material: materials.find(({ id }) => id === content.materialId),
     sizedPart,
+    sequenceEdits,
+    updateSequenceEdits: (changes) => setSequenceEdits((edits) => ({ ...edits, ...changes })),
   };
   return <OpenPartContext value={openPart}>{children}</OpenPartContext>;
 }

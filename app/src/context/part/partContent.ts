@@ -31,7 +31,12 @@ export type PartContent = {
   version?: number;
 };
 
-export type DraftContent = Omit<PartContent, keyof Draft>;
+const OPTIONAL_FIELDS = ["insideRadiusOverrideMm", "bendLengthMm", "blankLengthMm"] as const;
+
+export type DraftContent = Omit<PartContent, keyof Draft> & {
+  /** JSON stores NaN as null, which these fields would take for a valid empty value. */
+  invalidFields: (typeof OPTIONAL_FIELDS)[number][];
+};
 
 function toFlangeContent({ index, adjustedLengthMm, ...content }: Flange): FlangeContent {
   return content;
@@ -70,7 +75,9 @@ export function toPartContent(
 ): PartContent {
   if (draft) {
     const { id, editedAt, content, thicknessMm = null, ...summary } = draft;
-    return { ...content, ...summary, thicknessMm };
+    const { invalidFields, ...values } = content;
+    for (const field of invalidFields) values[field] = NaN;
+    return { ...values, ...summary, thicknessMm };
   }
   return {
     name: part?.name ?? defaultName,
@@ -89,5 +96,14 @@ export function toDraft(
   id: string,
   { version, name, sketch, materialId, thicknessMm, ...content }: PartContent,
 ): Omit<Draft<DraftContent>, "editedAt"> {
-  return { id, version, name, sketch, materialId, thicknessMm: thicknessMm || undefined, content };
+  const invalidFields = OPTIONAL_FIELDS.filter((field) => Number.isNaN(content[field]));
+  return {
+    id,
+    version,
+    name,
+    sketch,
+    materialId,
+    thicknessMm: thicknessMm || undefined,
+    content: { ...content, invalidFields },
+  };
 }

@@ -1,4 +1,5 @@
 import {
+  analyzePart,
   calculateForce,
   calculateMaxBendLength,
   calculateMaxForce,
@@ -16,6 +17,7 @@ import {
   formatExactQuantity,
   formatNumber,
   formatQuantity,
+  formatSignedNumber,
 } from "../../common/units/formatQuantity";
 import { FINE_LENGTH, FORCE, LENGTH, LINEAR_LOAD } from "../../common/units/quantities";
 import { describeScaledStep } from "./depthScale";
@@ -34,11 +36,14 @@ export type Program = {
   rows: StepDescription[];
   /** Present for an invalid program. */
   error?: { title: string; message: string };
+  /** Present when the blank is far from the flat length. */
+  blankWarning?: string;
   depthStatus: { isCorrected: boolean; title: string; message?: string };
 };
 
 function listFigures(
   { input: { part, machine }, plan, steps }: PlannedPart,
+  differenceMm: number,
   { t, lengthUnit }: TextContext,
 ): Figure[] {
   const length = LENGTH[lengthUnit];
@@ -75,6 +80,15 @@ function listFigures(
               bendLength: formatExactQuantity(part.bendLengthMm, wholeLength),
             }),
     },
+    ...(differenceMm === 0
+      ? []
+      : [
+          {
+            label: t("program.difference"),
+            value: formatSignedNumber(differenceMm, length),
+            suffix: length.symbol,
+          },
+        ]),
     { label: t("program.force"), ...force },
   ];
 }
@@ -114,11 +128,15 @@ export function createProgram(
     steps,
   } = planned;
   const unit = LENGTH[machine.lengthUnit].symbol;
+  const { adjustment } = analyzePart(planned.input, steps);
   const planMessages = plan.issues.map((issue) => describeIssue(issue, machine, context));
   return {
     title: part.name,
     subtitle: describeSheet(material, part.thicknessMm, FINE_LENGTH[lengthUnit], t),
-    figures: listFigures(planned, context),
+    figures: listFigures(planned, adjustment.differenceMm, context),
+    blankWarning: adjustment.issues.some(({ code }) => code === "largeDifference")
+      ? t("adjust.issues.largeDifference")
+      : undefined,
     columnLabels: machine.columnLabels,
     columnHints: {
       angle: t(`program.hints.angle.${machine.angleConvention}`),

@@ -30,6 +30,9 @@ export function formatProgramText(program: Program, t: TFunction): string {
     subtitle,
     ...figures.map(({ label, value, suffix = "" }) => `${label}: ${value} ${suffix}`.trimEnd()),
     `${depthStatus.title}. ${depthStatus.message ?? ""}`.trimEnd(),
+    ...(program.blankWarning
+      ? [`${t("program.issuePrefixes.warning")}: ${program.blankWarning}`]
+      : []),
     ...(error ? [`${t("program.issuePrefixes.error")}: ${error.title}. ${error.message}`] : []),
     ...rows.flatMap((row, index) => listStepLines(program, row, index, t)),
     "",

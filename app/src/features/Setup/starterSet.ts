@@ -122,11 +122,13 @@ function createDie(row: DieRow): Omit<RecordInput<"tools">, "id"> {
 
 /** Returns a generic machine, materials and tools as API bodies, marked as typical values. */
 export function createStarterSet(
-  generateId: () => string,
+  generateId: (name: string) => string,
   lengthUnit: Machine["lengthUnit"] = "mm",
 ): StarterSet {
-  function createRecord<Fields>(fields: Fields): Fields & { id: string; hasTypicalValues: true } {
-    return { ...fields, id: generateId(), hasTypicalValues: true };
+  function createRecord<Fields extends { name: string }>(
+    fields: Fields,
+  ): Fields & { id: string; hasTypicalValues: true } {
+    return { ...fields, id: generateId(fields.name), hasTypicalValues: true };
   }
   const punches = PUNCHES.map((punch) => ({ ...buildTemplateTool(punch.template), ...punch }));
   return {

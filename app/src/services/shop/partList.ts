@@ -29,7 +29,7 @@ export type PartListItem = {
 /** `next` is the `after` of the following page's query. */
 export type PartPage = { items: PartListItem[]; next?: PartEntry };
 
-const STATUSES_BY_URGENCY: MutationStatus[] = ["conflict", "refused", "waiting"];
+export const STATUSES_BY_URGENCY: MutationStatus[] = ["conflict", "refused", "waiting"];
 
 export async function loadPartPage(transaction: Transaction, query: PartQuery): Promise<PartPage> {
   const materials = await listRecords(transaction, "materials");

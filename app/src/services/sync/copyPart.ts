@@ -6,12 +6,12 @@ import { enqueueSave } from "./enqueue";
 
 export type CopyDependencies = Pick<AppDependencies, "clock" | "generateId">;
 
-type Original = { part?: Part; draft?: Draft; sequences: Sequence[] };
+type PartCopySource = { part?: Part; draft?: Draft; sequences: Sequence[] };
 
 /** Saves `original` under new IDs, and returns the new part ID. */
 export async function copyPart(
   transaction: Transaction,
-  { part, draft, sequences }: Original,
+  { part, draft, sequences }: PartCopySource,
   { clock, generateId }: CopyDependencies,
 ): Promise<string> {
   const partId = generateId();

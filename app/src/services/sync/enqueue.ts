@@ -71,25 +71,29 @@ async function enqueueMutation(
 ): Promise<void> {
   const key = { collection, id: edit.id };
   const queued = await listRecordMutations(transaction, key);
-  const last = queued.at(-1);
+  const lastMutation = queued.at(-1);
   const editVersion = await advanceBaseVersion(transaction, key, edit.version);
   // The older base wins, so that no change that either edit has not seen is overwritten.
-  const record = { ...edit, version: Math.min(editVersion, last?.record.version ?? Infinity) };
+  const record = {
+    ...edit,
+    version: Math.min(editVersion, lastMutation?.record.version ?? Infinity),
+  };
   const deletesUnsentRecord = queued.length === 1 && isCreate(queued[0]) && !isLive(record);
 
   if (
-    !last ||
-    isFrozen(last) ||
+    !lastMutation ||
+    isFrozen(lastMutation) ||
     (deletesUnsentRecord && REFERENCED_COLLECTIONS.includes(collection))
   ) {
     return appendMutation(transaction, collection, record);
   }
-  if (last.status === "conflict") {
-    await updateMutation(transaction, last, { record });
-    return settleIfEqual(transaction, { ...last, record });
+  if (lastMutation.status === "conflict") {
+    await updateMutation(transaction, lastMutation, { record });
+    await settleIfEqual(transaction, { ...lastMutation, record });
+    return;
   }
-  if (deletesUnsentRecord) return deleteMutation(transaction, last);
-  return updateMutation(transaction, last, {
+  if (deletesUnsentRecord) return deleteMutation(transaction, lastMutation);
+  return updateMutation(transaction, lastMutation, {
     record,
     status: "waiting",
     idempotencyKey: null,

@@ -39,12 +39,13 @@ export async function holdMutation(
 
   if (currentRecord) await storeServerCopies(transaction, mutation.collection, [currentRecord]);
   if (code === "not_found") await clearServerCopy(transaction, mutation);
+  // An earlier attempt may have been applied, although its response was lost.
+  if (await settleIfEqual(transaction, mutation)) return;
   if (queued.length > 1) return deleteMutation(transaction, mutation);
   if (!isConflict(error)) {
     return updateMutation(transaction, mutation, { status: "refused", refusal: { code, field } });
   }
   await updateMutation(transaction, mutation, { status: "conflict", idempotencyKey: null });
-  await settleIfEqual(transaction, mutation);
 }
 
 function isConflict({ code, field }: ServiceError): boolean {
@@ -52,10 +53,16 @@ function isConflict({ code, field }: ServiceError): boolean {
   return code === "version_conflict" || code === "not_found" || isPartDeleted;
 }
 
-/** Removes a conflict in which both sides made the same change. */
-export async function settleIfEqual(transaction: Transaction, conflict: Mutation): Promise<void> {
-  const serverCopy = await findServerCopy(transaction, conflict);
-  if (!hasSameContent(conflict.record, serverCopy)) return;
-  if (serverCopy) await acknowledgeMutation(transaction, conflict, serverCopy);
-  else await deleteMutation(transaction, conflict);
+/** Removes `mutation` and returns true when the server's copy already has its content. */
+export async function settleIfEqual(
+  transaction: Transaction,
+  mutation: Mutation,
+): Promise<boolean> {
+  const serverCopy = await findServerCopy(transaction, mutation);
+  // Two devices never save a sequence at the same time, so `savedAt` is no difference.
+  const savedAt = serverCopy && "savedAt" in serverCopy && { savedAt: serverCopy.savedAt };
+  if (!hasSameContent({ ...mutation.record, ...savedAt }, serverCopy)) return false;
+  if (serverCopy) await acknowledgeMutation(transaction, mutation, serverCopy);
+  else await deleteMutation(transaction, mutation);
+  return true;
 }

@@ -1,14 +1,15 @@
 import type { SendRequest } from "../api/httpClient";
 import { fetchChanges } from "../api/recordRequests";
-import { COLLECTIONS } from "../api/recordRules";
-import type { Changes } from "../api/records";
+import { COLLECTIONS, isLive } from "../api/recordRules";
+import type { Changes, Sequence } from "../api/records";
 import { getErrorCode } from "../api/ServiceError";
-import { listConflicts } from "../database/mutations";
-import { storeServerCopies } from "../database/records";
+import { listConflicts, listMutations, updateMutation } from "../database/mutations";
+import { findServerCopy, storeServerCopies } from "../database/records";
 import type { RunTransaction } from "../database/scopedDatabase";
 import { getPullProgress, restartLoad, setPullProgress } from "../database/scopes";
 import type { Transaction } from "../database/types";
 import { settleIfEqual } from "./outcomes";
+import { isFrozen } from "./queueOrder";
 import { offerMissingRecords, offerRevertedRecords } from "./restoreRecovery";
 
 /** Stores every change after the cursor. Each page commits with its cursor, so a pull resumes. */
@@ -27,12 +28,31 @@ export async function pullChanges(write: RunTransaction, send: SendRequest): Pro
   }
 }
 
+/** A part's version does not cover its sequences, so its delete would erase their new edits unseen. */
+async function holdOutdatedPartDeletes(
+  transaction: Transaction,
+  sequences: Sequence[],
+): Promise<void> {
+  if (sequences.length === 0) return;
+  for (const mutation of await listMutations(transaction)) {
+    if (mutation.status !== "waiting" || isFrozen(mutation) || isLive(mutation.record)) continue;
+    for (const { id, version } of sequences.filter(
+      (sequence) => sequence.partId === mutation.id && isLive(sequence),
+    )) {
+      const knownCopy = await findServerCopy(transaction, { collection: "sequences", id });
+      if (version > (knownCopy?.version ?? 0))
+        await updateMutation(transaction, mutation, { status: "conflict" });
+    }
+  }
+}
+
 async function applyChanges(
   transaction: Transaction,
   changes: Changes,
   wasLoaded: boolean,
 ): Promise<void> {
   const { cursor, hasMore } = changes;
+  if (wasLoaded) await holdOutdatedPartDeletes(transaction, changes.sequences);
   for (const collection of COLLECTIONS.filter((name) => changes[name].length > 0)) {
     if (!wasLoaded) await offerRevertedRecords(transaction, collection, changes[collection]);
     await storeServerCopies(transaction, collection, changes[collection]);

@@ -7,6 +7,7 @@ import { findRecord, findServerCopy, listPartSequences } from "../database/recor
 import type { Transaction } from "../database/types";
 import { copyPart, type CopyDependencies } from "./copyPart";
 import { deleteSequenceMutations } from "./enqueue";
+import { isFrozen } from "./queueOrder";
 
 /** `copiedPartId` is present when the part was deleted on the server and was saved as a copy. */
 export type Resolution = { copiedPartId?: string };
@@ -64,6 +65,19 @@ async function deletePartEdits(transaction: Transaction, partId: string): Promis
   await deleteDraft(transaction, partId);
   const serverPart = await findRecord(transaction, "parts", partId);
   if (!serverPart || !isLive(serverPart)) await deleteSequenceMutations(transaction, partId);
+  else await holdSequenceMutations(transaction, partId);
+}
+
+/** Their edits were made for the part that has just been discarded, so the user decides on them. */
+async function holdSequenceMutations(transaction: Transaction, partId: string): Promise<void> {
+  for (const { id } of await listPartSequences(transaction, partId)) {
+    const mutation = (await listRecordMutations(transaction, { collection: "sequences", id })).at(
+      0,
+    );
+    if (mutation?.status === "waiting" && !isFrozen(mutation) && isLive(mutation.record)) {
+      await updateMutation(transaction, mutation, { status: "conflict" });
+    }
+  }
 }
 
 /** Keeps the idempotency key, since a write that was answered with 500 may have been applied. */

@@ -5,6 +5,7 @@ import {
   createDie,
   createMachine,
   createMaterial,
+  createPart,
   createPunch,
 } from "../../support/recordFactories";
 import { enterNumber, pressButton, pressMenuItem, renderPartStep } from "../../support/renderApp";
@@ -65,6 +66,13 @@ test("stores changed values when they are accepted", async () => {
   await waitFor(() =>
     expect(server.findRecord("sequences", "sequence-1").steps[0].backgaugeMm).toBe(48.08),
   );
+});
+
+test("warns when the remembered blank is far from the flat length", async () => {
+  await renderProgram({ parts: [createPart({ blankLengthMm: 150 })] });
+
+  expect(await screen.findByText(/more than 10% off/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Off flat length: −41.88 mm")).toBeOnTheScreen();
 });
 
 test("flags a deleted tool", async () => {

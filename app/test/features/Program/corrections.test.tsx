@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { createPlannedRecords } from "../../support/partRecords";
-import { createFlanges, createPart } from "../../support/recordFactories";
-import { enterNumber, pressButton, renderPartStep } from "../../support/renderApp";
+import { createFlanges, createPart, createTestBend } from "../../support/recordFactories";
+import { enterNumber, pressButton, pressRadio, renderPartStep } from "../../support/renderApp";
 
 async function openDialog(buttonName, overrides = {}) {
   const app = await renderPartStep("Program", {
@@ -23,6 +23,16 @@ describe("test bend", () => {
 
     expect(await screen.findByText("Depths are corrected from 1 test bend")).toBeOnTheScreen();
     expect(screen.getAllByText("6.52")).toHaveLength(2);
+  });
+
+  it("asks which Y bent a piece that is measured just after a correction", async () => {
+    const testBends = [createTestBend({ measuredAt: new Date().toISOString() })];
+    await openDialog("Enter a test bend", { testBends });
+
+    await enterNumber("Measured inside angle", "92");
+    await pressRadio("6.35 mm");
+
+    expect(await screen.findByText("New Y: 6.52 mm")).toBeOnTheScreen();
   });
 
   it("asks whether inside and bend angle are swapped", async () => {

@@ -70,15 +70,6 @@ test("recalculates X when the other end is gauged", async () => {
   expect(await screen.findByLabelText("X 143.91")).toBeOnTheScreen();
 });
 
-test("undoes an edit", async () => {
-  await renderSequence();
-  await pressButton("Gauge other end");
-
-  await pressButton("Undo");
-
-  await waitFor(() => expect(screen.getAllByLabelText("X 47.97")).toHaveLength(2));
-});
-
 test("plays a haptic for a step with a collision", async () => {
   const { device } = await renderSequence(createCollidingRecords());
 

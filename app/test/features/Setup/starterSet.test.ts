@@ -1,11 +1,9 @@
-import { randomUUID } from "node:crypto";
-
 import { planSequence } from "@bendline/bending";
 
 import { createStarterSet } from "../../../src/features/Setup/starterSet";
 import { createPart } from "../../support/recordFactories";
 
-const { machines, materials, tools } = createStarterSet(randomUUID);
+const { machines, materials, tools } = createStarterSet((name) => name);
 
 describe("createStarterSet", () => {
   it.each(materials)("plans a 50/100/50 channel in 2 mm of $name on the V16", (material) => {
@@ -30,7 +28,7 @@ describe("createStarterSet", () => {
   });
 
   it("gives a shop that works in inches a machine in inches and US tons", () => {
-    expect(createStarterSet(randomUUID, "inch").machines).toMatchObject([
+    expect(createStarterSet((name) => name, "inch").machines).toMatchObject([
       { lengthUnit: "inch", forceUnit: "usTon" },
     ]);
   });

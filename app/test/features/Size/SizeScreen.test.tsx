@@ -46,12 +46,17 @@ test.each([
   expect(screen.getByRole("button", { name: "Next" })).toBeDisabled();
 });
 
-test("turns a bend down for a negative angle", async () => {
+test.each([
+  ["-90", "Down"],
+  ["-90-", "Up"],
+])("typing %s bends %s", async (keys, expectedDirection) => {
   await renderSize();
 
-  await enterNumber("Bend 1 angle", "-90");
+  await enterNumber("Bend 1 angle", keys);
 
-  expect(screen.getByRole("button", { name: "Bend 1 direction: Down" })).toBeOnTheScreen();
+  expect(
+    screen.getByRole("button", { name: `Bend 1 direction: ${expectedDirection}` }),
+  ).toBeOnTheScreen();
 });
 
 test("stores a typed inside angle as the bend angle", async () => {

@@ -40,6 +40,12 @@ test("restores the typed sizes when Clear is undone", async () => {
   expect(await screen.findByLabelText("Flange 2 length")).toHaveDisplayValue("100.00");
 });
 
+test("has nothing to undo in a saved part that was not edited", async () => {
+  await renderPartStep("Sketch", { records: createPartRecords() });
+
+  expect(await screen.findByRole("button", { name: "Undo" })).toBeDisabled();
+});
+
 test("names a new part after its starting shape", async () => {
   await renderPartStep("Sketch");
 

@@ -71,8 +71,13 @@ export function createOracle(server: FakeServer) {
   }
 
   /** A conflict is false when the local record already contains the server's last edit. */
-  function assertTrueConflict({ id, localRecord, serverRecord }) {
+  function assertTrueConflict({ id, collection, localRecord, serverRecord }) {
     if (!serverRecord || !isLive(serverRecord)) return;
+    // A part's delete is also held for an edit of its sequence, and a sequence for one of its part.
+    const canBeHeldForOther = isLive(localRecord)
+      ? collection === "sequences"
+      : collection === "parts";
+    if (canBeHeldForOther && localRecord.version === serverRecord.version) return;
     assert(
       !listTokens(localRecord).includes(listTokens(serverRecord).at(-1)),
       `conflict on ${id} is false`,

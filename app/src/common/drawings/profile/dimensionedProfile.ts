@@ -2,9 +2,9 @@ import type { PartDrawing, Point } from "@bendline/bending";
 import type { TFunction } from "i18next";
 
 import type { Size } from "../../layout/useMeasuredSize";
+import { describeAngle } from "../../text/describeAngle";
 import { DRAWING_PALETTE, type DrawingPalette } from "../../theme/palette";
-import { formatExactQuantity } from "../../units/formatQuantity";
-import { ANGLE } from "../../units/quantities";
+import type { AngleConvention } from "../../units/convertAngle";
 import { createChip, createLabel, estimateTextWidth, measureChip } from "../labels";
 import { calculateDistance, translatePoint } from "../polyline";
 import { buildPolygonPath, buildPolylinePath, type Shape } from "../shapes";
@@ -31,9 +31,13 @@ export type DimensionedProfile = {
   bendLabels: readonly string[];
 };
 
-export function listBendLabels(anglesDeg: readonly number[], t: TFunction): string[] {
+export function listBendLabels(
+  anglesDeg: readonly number[],
+  convention: AngleConvention,
+  t: TFunction,
+): string[] {
   return anglesDeg.map((angleDeg, index) =>
-    t("part.bendLabel", { number: index + 1, angle: formatExactQuantity(angleDeg, ANGLE) }),
+    t("part.bendLabel", { number: index + 1, angle: describeAngle(angleDeg, convention, t) }),
   );
 }
 

@@ -9,7 +9,7 @@ export const auth = {
   backToSignIn: "Back to sign-in",
   signIn: {
     title: "Sign in",
-    expired: "Your session has ended. Sign in again; your changes are still on this device.",
+    expired: "Your session has ended. Sign in again; your saved changes are still on this device.",
     forgotPassword: "Forgot password",
   },
   server: {
@@ -52,7 +52,8 @@ export const auth = {
         "You asked for {{shopName}} as a new shop, which the person who runs your Bendline server approves. To join a shop that exists, edit the request and add its code.",
     },
     reason: "Reason",
-    removed: "Its parts are no longer on this device. You can ask to join again.",
+    removed:
+      "Its parts are no longer on this device. Your unsent changes are kept in case you join again.",
     stillPending: "No decision yet.",
     signedInAs: "Signed in as {{username}}",
     refresh: "Refresh",

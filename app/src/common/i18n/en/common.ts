@@ -20,6 +20,7 @@ export const common = {
   undo: "Undo",
   showPassword: "Show password",
   hidePassword: "Hide password",
+  copyName: "{{name}} copy",
   deletedName: "{{name}} (deleted)",
   operatorSide: "OPERATOR",
   noValue: "—",

@@ -25,12 +25,18 @@ export const part = {
     message: "Enter its material, thickness and every length first.",
     action: "Go to Size",
   },
+  invalidBlank: {
+    title: "Check the blank length",
+    message: "What was typed for it isn't a length.",
+    action: "Go to Adjust",
+  },
   conflict: {
     message: "This part was also changed on another device.",
     refused: "The server refused a change to this part.",
     action: "Review",
   },
   bend: { up: "{{angle}} up", down: "{{angle}} down" },
+  angles: { inside: "{{angle}} inside", bend: "{{angle}} bend" },
   bendLabel: "B{{number}} {{angle}}",
   references: {
     from: { edge: "Edge", outside: "Outside", inside: "Inside", tangent: "Tangent" },

@@ -16,7 +16,6 @@ export const parts = {
   flangeCount_one: "{{count}} flange",
   flangeCount_other: "{{count}} flanges",
   draft: "Draft",
-  copyName: "{{name}} copy",
   membersLabel: "Members, {{requestCount}} waiting",
   delete: {
     title: "Delete {{name}}?",

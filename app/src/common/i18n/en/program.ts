@@ -1,6 +1,11 @@
 export const program = {
   blank: "Blank",
   blankSuffix: "× {{bendLength}}",
+  difference: "Off flat length",
+  indirectCritical_one:
+    "{{count}} critical size isn't gauged directly. Measure it on the first piece, or try Auto sequence.",
+  indirectCritical_other:
+    "{{count}} critical sizes aren't gauged directly. Measure them on the first piece, or try Auto sequence.",
   force: "Force",
   forceSuffix: "of {{maxForce}}",
   linearForceSuffix: "{{unit}}, up to {{maxLength}} long",
@@ -49,6 +54,7 @@ export const program = {
     measured: { inside: "Measured inside angle", bend: "Measured bend angle" },
     target: "The target is {{angle}}.",
     depth: "Y that you ran",
+    depthChoice: "Y was just corrected. Which one bent this piece?",
     result: "New Y: {{depth}}",
     resultMessage:
       "It corrects every part on this machine with this material, thickness, punch and die.",

@@ -5,6 +5,7 @@ export const sequence = {
   alreadyBest: "This is already the best sequence.",
   noSequence: "No collision-free sequence; try other tools.",
   blockedBy: "Bend {{number}} blocks it. {{cause}}",
+  flatLengthChanged: "The flat length is now {{flatLength}}, not {{initialFlatLength}}.",
   planAgain: "Plan this part again",
   openAdjust: "Go to Adjust",
   setupNeeded: {

@@ -53,7 +53,7 @@ const testBends = {
   corrected: "Corrected",
   result: "{{angle}} at {{depth}}",
   statuses: {
-    counts: "In use",
+    effective: "In use",
     replaced: "Replaced by a newer one",
     outdated: "Tools or Y reference changed",
   },

@@ -6,7 +6,6 @@ export const tools = {
   typical: "Typical values. Check them against your tool, then save.",
   summary: "{{kind}} · R{{radius}} · H{{height}}",
   radiusLabel: "R{{radius}}",
-  copyName: "{{name}} copy",
   kinds: { punch: "Punch", die: "Die" },
   templates: {
     straightPunch: "Straight punch",

@@ -50,6 +50,7 @@ export const steps = {
   axes: { depth: "Y", backgauge: "X" },
   depthValue: "Y {{value}}",
   backgaugeValue: "X {{value}}",
+  gaugeHeightValue: "R {{value}}",
   correction: "{{value}} corrected",
   retract: "Retract {{length}}",
   fromContact: "from sheet contact",

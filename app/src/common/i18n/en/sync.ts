@@ -6,13 +6,14 @@ export const sync = {
   offline: "You're offline. Bendline keeps trying by itself.",
   statuses: { waiting: "Waiting to sync", conflict: "Conflict", refused: "Refused" },
   descriptions: {
-    conflict: "Someone else changed these too. Choose which version stays.",
+    conflict: "These differ from the server's. Choose which version stays.",
     refused: "The server didn't accept these. They stay on this device until you decide.",
     waiting: "Saved on this device. They are sent as soon as the server answers.",
   },
   empty: {
     title: "Nothing is waiting",
-    message: "Every change made on this device is on the server.",
+    message:
+      "Your changes are on the server. A draft stays on this device until you open it and finish it.",
   },
   collections: {
     parts: "Part",
@@ -30,6 +31,8 @@ export const sync = {
     action: "Discard",
     title: "Discard your change to {{name}}?",
     message: "It is only on this device, and can't be brought back.",
+    newSetupMessage:
+      "It is only on this device. Any part or sequence that uses it will need another one.",
   },
   conflict: {
     title: "Two versions of {{name}}",
@@ -39,8 +42,9 @@ export const sync = {
     partDeletedOnServer: "The part was deleted on another device. Keep mine saves yours as a copy.",
     deletedHere:
       "You deleted it, but it was changed on another device. Keep mine deletes it anyway.",
-    missingOnServer:
-      "The server no longer has it, perhaps after a restore. Keep mine sends it again.",
+    missingOnServer: "The server doesn't have it. Keep mine sends it.",
+    olderOnServer: "The server has an earlier version. Keep mine replaces it with yours.",
+    draft: "This part also has an unfinished draft here. Take server discards that too.",
     mine: "Mine",
     server: "Server",
     keepMine: "Keep mine",

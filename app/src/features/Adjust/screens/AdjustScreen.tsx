@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card } from "../../../common/components/Card";
@@ -10,23 +9,25 @@ import { FormScrollView } from "../../../common/fields/FormScrollView";
 import { Keypad } from "../../../common/fields/Keypad";
 import { useIsKeypadActive } from "../../../common/fields/KeypadProvider";
 import { useLayout } from "../../../common/layout/LayoutProvider";
-import { useUnits } from "../../../common/units/UnitsProvider";
+import { useTextContext } from "../../../common/steps/useTextContext";
 import { createAdjustedProfile } from "../../../context/part/adjustedProfile";
 import { BlankField } from "../../../context/part/BlankField";
 import { useOpenPart, useSizedPart } from "../../../context/part/OpenPartProvider";
+import { usePreferences } from "../../../context/usePreferences";
 import { BlankStrip } from "../components/BlankStrip";
 import { CriticalList } from "../components/CriticalList";
 import { useAdjustStyles } from "../styles/useAdjustStyles";
 
 export function AdjustScreen(): ReactNode {
-  const { t } = useTranslation();
+  const context = useTextContext();
+  const { t } = context;
   const styles = useAdjustStyles();
   const { isPhone, isSideBySide } = useLayout();
-  const { length } = useUnits();
+  const [{ angleConvention }] = usePreferences();
   const { content, editContent, activeSequence } = useOpenPart();
   const sizedPart = useSizedPart();
   const isKeypadActive = useIsKeypadActive();
-  const profile = createAdjustedProfile(sizedPart, activeSequence?.steps, length, t);
+  const profile = createAdjustedProfile(sizedPart, activeSequence?.steps, angleConvention, context);
   const isStripBesideForm = isSideBySide && !isPhone;
 
   function toggleCritical(flangeIndex: number): void {

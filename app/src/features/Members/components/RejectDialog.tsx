@@ -26,7 +26,7 @@ export function RejectDialog({ request, onDismiss }: Props): ReactNode {
     ),
   });
   const { submitForm, isPending, errorMessage } = useFormSubmission(form, ({ reason }) =>
-    members.rejectRequest(request.id, reason).then(refreshMembers),
+    members.rejectRequest(request.id, reason).finally(refreshMembers),
   );
 
   return (

@@ -5,11 +5,11 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { useEffect } from "react";
 
 import { sortByName } from "../../../common/text/names";
 import { useServices } from "../../../context/ServicesProvider";
 import { useErrorSnackbar } from "../../../context/useErrorText";
-import { useSession } from "../../../context/useSession";
 import { useSyncState } from "../../../context/useSync";
 import type { AccessRequest, Member } from "../../../services/api/records";
 
@@ -19,8 +19,7 @@ type Members = { requests: AccessRequest[]; members: Member[] };
 
 export function useMembers(): UseQueryResult<Members> {
   const services = useServices();
-  const pendingRequestCount = useSession().me?.pendingRequestCount;
-  const isOnline = useSyncState("isOnline");
+  const lastSyncedAt = useSyncState("lastSyncedAt");
 
   async function fetchMembers(): Promise<Members> {
     const [requests, members] = await Promise.all([
@@ -30,11 +29,11 @@ export function useMembers(): UseQueryResult<Members> {
     return { requests, members: sortByName(members) };
   }
 
-  return useQuery({
-    queryKey: [...QUERY_KEY, pendingRequestCount, isOnline],
-    queryFn: fetchMembers,
-    placeholderData: (previous) => previous,
-  });
+  const query = useQuery({ queryKey: QUERY_KEY, queryFn: fetchMembers });
+  const { refetch } = query;
+  // The server announces a change of requests or members, which starts a sync cycle.
+  useEffect(() => void refetch({ cancelRefetch: false }), [lastSyncedAt, refetch]);
+  return query;
 }
 
 /** Returns a function that reloads the lists, and the user's own role and request count. */

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, RefreshControl } from "react-native";
 
 import { useCurrentTime } from "../../../common/hooks/useCurrentTime";
-import { MAX_NAME_LENGTH, truncateText } from "../../../common/text/names";
+import { createCopyName } from "../../../common/text/createCopyName";
 import { usePalette } from "../../../common/theme/themes";
 import { useErrorSnackbar } from "../../../context/useErrorText";
 import { useShop } from "../../../context/useShop";
@@ -30,8 +30,7 @@ export function PartList({ items, onEndReached, onOpen }: Props): ReactNode {
 
   const duplicatePart = useCallback(
     async ({ id, name }: PartListItem): Promise<void> => {
-      const maxLength = MAX_NAME_LENGTH - t("parts.copyName", { name: "" }).length;
-      await shop.parts.duplicate(id, t("parts.copyName", { name: truncateText(name, maxLength) }));
+      await shop.parts.duplicate(id, createCopyName(name, t));
       listRef.current?.scrollToOffset({ offset: 0 });
     },
     [shop, t],

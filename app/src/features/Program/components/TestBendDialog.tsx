@@ -13,6 +13,7 @@ import { View } from "react-native";
 
 import { Dialog } from "../../../common/components/Dialog";
 import { isValidBendAngle } from "../../../common/drawings/profile/roughProfile";
+import { ChoiceField } from "../../../common/fields/ChoiceField";
 import { NumberField } from "../../../common/fields/NumberField";
 import { useDelayedFlag } from "../../../common/hooks/useDelayedFlag";
 import type { PlannedPart, PlannedStep } from "../../../common/steps/plannedPart";
@@ -24,8 +25,9 @@ import { useServices } from "../../../context/ServicesProvider";
 import { useErrorSnackbar } from "../../../context/useErrorText";
 import { useShop } from "../../../context/useShop";
 import type { RecordInput } from "../../../services/api/records";
-import { createDepthScale, getDisplayedDepth } from "../depthScale";
+import { createDepthScale } from "../depthScale";
 import { useProgramStyles } from "../styles/useProgramStyles";
+import { getNextMeasurementTime, listPossibleDepths } from "../testBendDepths";
 import { StepField } from "./StepField";
 import { TestBendResult } from "./TestBendResult";
 
@@ -58,9 +60,13 @@ export function TestBendDialog({
   const step = planned.steps[stepIndex];
   const scale = createDepthScale(step, getReference(step));
   // The Y that was run stays as it was when the dialog opened, whatever syncs meanwhile.
-  const [displayedDepthMm, setDisplayedDepthMm] = useState(
-    getDisplayedDepth(step, getReference(step)),
+  const [possibleDepthsMm, setPossibleDepthsMm] = useState(() =>
+    listPossibleDepths(planned, stepIndex, clock.getCurrentTime()),
   );
+  const [enteredDepthMm, setDisplayedDepthMm] = useState<number | null>();
+  const defaultDepthMm =
+    possibleDepthsMm.length === 1 ? scale.toDisplayed(possibleDepthsMm[0]) : null;
+  const displayedDepthMm = enteredDepthMm === undefined ? defaultDepthMm : enteredDepthMm;
 
   const entry =
     isValidBendAngle(angleDeg) && displayedDepthMm !== null && !Number.isNaN(displayedDepthMm)
@@ -76,9 +82,8 @@ export function TestBendDialog({
 
   function selectStep(index: number): void {
     setStepIndex(index);
-    setDisplayedDepthMm(
-      getDisplayedDepth(planned.steps[index], getReference(planned.steps[index])),
-    );
+    setPossibleDepthsMm(listPossibleDepths(planned, index, clock.getCurrentTime()));
+    setDisplayedDepthMm(undefined);
   }
 
   async function saveTestBend(values: TestBendEntry): Promise<void> {
@@ -90,7 +95,7 @@ export function TestBendDialog({
       punchId: step.punchId,
       dieId: step.dieId,
       thicknessMm: step.thicknessMm,
-      measuredAt: clock.getCurrentTime().toISOString(),
+      measuredAt: getNextMeasurementTime(input, clock.getCurrentTime()),
       setupFingerprint: createSetupFingerprint(machine, step.punch, step.die),
     };
     await records.save("testBends", testBend);
@@ -151,6 +156,16 @@ export function TestBendDialog({
           style={styles.fill}
         />
       </View>
+      {possibleDepthsMm.length > 1 && displayedDepthMm === null && (
+        <ChoiceField
+          label={t("program.testBend.depthChoice")}
+          value={undefined}
+          onChange={setDisplayedDepthMm}
+          options={possibleDepthsMm
+            .map(scale.toDisplayed)
+            .map((value) => ({ value, label: formatQuantity(value, depthQuantity) }))}
+        />
+      )}
       {check && (
         <TestBendResult
           check={check}

@@ -28,19 +28,25 @@ export function ActiveRun({ run, onChange, onPause, onEnd }: Props): ReactNode {
   const update = useProgramUpdate(run, planned);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
+  const [isReviewing, setIsReviewing] = useState(progress.stepIndex === 0);
+  // A change that arrives later never replaces a step by itself.
+  if (isReviewing && !update) setIsReviewing(false);
+
   function renderContent(): ReactNode {
+    const isPaused = progress.stepIndex === null && !isRunComplete(progress);
+    if (update && (isReviewing || isPaused))
+      return <UpdateOffer run={run} planned={planned} update={update} onDecided={onChange} />;
     if (progress.stepIndex !== null)
       return (
         <RunStep
           run={run}
           planned={planned}
           stepIndex={progress.stepIndex}
-          hasUpdate={update !== undefined}
+          update={update}
+          onReview={() => setIsReviewing(true)}
           onChange={onChange}
         />
       );
-    if (update && !isRunComplete(progress))
-      return <UpdateOffer run={run} planned={planned} update={update} onChange={onChange} />;
 
     const pieceCount = isRunComplete(progress)
       ? progress.completedPieceCount + 1

@@ -21,7 +21,7 @@ export function RunCorrections({ run, planned, stepIndex, onChange }: Props): Re
   const { t } = useTranslation();
   const styles = useRunStyles();
   const { isPhone } = useLayout();
-  const { sequences, saveSequence } = useOpenPart();
+  const { sequences, saveVariant } = useOpenPart();
   const [dialog, setDialog] = useState<"testBend" | "length" | null>(null);
   const { machine } = run.input;
   const { needsConfirmation } = useToolConfirmations(machine);
@@ -40,7 +40,7 @@ export function RunCorrections({ run, planned, stepIndex, onChange }: Props): Re
       ? findEquivalentStep(sequence.steps, run.steps, correctedIndex)
       : -1;
     if (sequence && savedIndex >= 0)
-      saveSequence({
+      saveVariant({
         ...sequence,
         steps: setBackgaugeCorrection(sequence.steps, savedIndex, correctionMm),
       });

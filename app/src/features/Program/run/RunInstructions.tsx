@@ -9,12 +9,15 @@ import { Text } from "../../../common/components/Text";
 import { useLayout } from "../../../common/layout/LayoutProvider";
 import type { StepDescription } from "../../../common/steps/describeStep";
 import type { PlannedStep } from "../../../common/steps/plannedPart";
+import { formatQuantity } from "../../../common/units/formatQuantity";
+import { useUnits } from "../../../common/units/UnitsProvider";
 import { useRunStyles } from "../styles/useRunStyles";
+import type { Run } from "./run";
 
 type Props = {
   steps: PlannedStep[];
   stepIndex: number;
-  isFirstPiece: boolean;
+  run: Run;
   description: StepDescription;
 };
 
@@ -22,18 +25,22 @@ type Props = {
 export function RunInstructions({
   steps,
   stepIndex,
-  isFirstPiece,
+  run: { progress, initialPieceCount },
   description: { handling, punch, die },
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useRunStyles();
   const { isPhone } = useLayout();
+  const { length } = useUnits();
   const step = steps[stepIndex];
-  const isStart = stepIndex === 0 && isFirstPiece;
+  const isStart = stepIndex === 0 && progress.completedPieceCount === initialPieceCount;
   // A piece's first step follows the last step of the piece before it.
   const hasToolChange = !haveSameTools(step, steps[(stepIndex + steps.length - 1) % steps.length]);
   const color = handling ? "onPrimaryContainer" : "text";
-  const defaultLabel = stepIndex === 0 ? t("run.firstHandling") : t("run.noHandling");
+  const defaultLabel =
+    stepIndex === 0
+      ? t("run.firstHandling", { length: formatQuantity(progress.blankLengthMm, length) })
+      : t("run.noHandling");
 
   return (
     <>

@@ -17,24 +17,33 @@ import { useLayout } from "../../../common/layout/LayoutProvider";
 import { createPlannedPart, type PlannedPart } from "../../../common/steps/plannedPart";
 import { useTextContext } from "../../../common/steps/useTextContext";
 import { TYPING_DELAY_MS } from "../../../common/theme/metrics";
-import { COUNT, LENGTH } from "../../../common/units/quantities";
+import { COUNT } from "../../../common/units/quantities";
 import { createAdjustedProfile } from "../../../context/part/adjustedProfile";
 import { BlankField } from "../../../context/part/BlankField";
 import { useOpenPart } from "../../../context/part/OpenPartProvider";
 import { blankLengthSchema } from "../../../context/part/partSchema";
 import { useRunStyles } from "../styles/useRunStyles";
-import { createSnapshot, describeFirstError, type Run } from "./run";
+import { createRun, describeFirstError, type Run, type RunPosition } from "./run";
 
 const pieceCountSchema = z.int().min(1).max(99_999).nullable();
+
+const START_POSITION: RunPosition = { stepIndex: 0, completedPieceCount: 0, pieceCount: null };
 
 type Props = PropsWithChildren<{
   planned: PlannedPart;
   sequenceId: string;
+  initialProgress?: RunPosition;
   onStart: (run: Run) => void;
 }>;
 
-/** Confirms the blank. `children` is a notice above the form. */
-export function RunStart({ planned: saved, sequenceId, onStart, children }: Props): ReactNode {
+/** Confirms the blank. `children` is a notice that is shown until another blank is typed. */
+export function RunStart({
+  planned: saved,
+  sequenceId,
+  initialProgress = START_POSITION,
+  onStart,
+  children,
+}: Props): ReactNode {
   const context = useTextContext();
   const { t } = context;
   const styles = useRunStyles();
@@ -42,7 +51,7 @@ export function RunStart({ planned: saved, sequenceId, onStart, children }: Prop
   const { editContent, commitContent } = useOpenPart();
   const savedBlankMm = saved.input.part.blankLengthMm ?? null;
   const [blankLengthMm, setBlankLengthMm] = useState(savedBlankMm);
-  const [pieceCount, setPieceCount] = useState<number | null>(null);
+  const [pieceCount, setPieceCount] = useState(initialProgress.pieceCount);
   const { success: isBlankValid, data: validBlankMm } = blankLengthSchema.safeParse(blankLengthMm);
 
   const planned = useMemo(() => {
@@ -59,20 +68,14 @@ export function RunStart({ planned: saved, sequenceId, onStart, children }: Prop
       editContent(() => ({ blankLengthMm }));
       commitContent();
     }
-    const progress = {
-      stepIndex: 0,
-      stepCount: planned.steps.length,
-      completedPieceCount: 0,
-      pieceCount,
-    };
-    onStart({ ...createSnapshot(sequenceId, planned), progress });
+    onStart(createRun(sequenceId, planned, { ...initialProgress, pieceCount }));
   }
 
   const profile = createAdjustedProfile(
     planned.input,
     planned.steps,
-    LENGTH[context.lengthUnit],
-    t,
+    planned.input.machine.angleConvention,
+    context,
   );
   const drawing = (
     <DrawingCanvas label={t("adjust.drawing")} style={styles.drawing}>
@@ -90,7 +93,7 @@ export function RunStart({ planned: saved, sequenceId, onStart, children }: Prop
       )}
       <View style={styles.startForm}>
         <FormScrollView contentContainerStyle={styles.startContent}>
-          {children}
+          {blankLengthMm === savedBlankMm && children}
           <Section title={t("run.start.title")} description={t("run.start.description")}>
             <BlankField value={blankLengthMm} analysis={analysis} onChange={setBlankLengthMm} />
             {isPlanErrorShown && (

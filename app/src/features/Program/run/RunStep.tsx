@@ -3,10 +3,8 @@ import { ScrollView, View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
 import { IconButton } from "../../../common/components/IconButton";
-import { Notice } from "../../../common/components/Notice";
 import { Text } from "../../../common/components/Text";
 import { StepDrawing } from "../../../common/drawings/machine/StepDrawing";
-import { useDelayedFlag } from "../../../common/hooks/useDelayedFlag";
 import { useLayout } from "../../../common/layout/LayoutProvider";
 import type { PlannedPart } from "../../../common/steps/plannedPart";
 import { useTextContext } from "../../../common/steps/useTextContext";
@@ -19,24 +17,25 @@ import { advanceProgress, revertProgress, type Run } from "./run";
 import { RunCorrections } from "./RunCorrections";
 import { RunInstructions } from "./RunInstructions";
 import { RunValues } from "./RunValues";
+import { UpdateNotice } from "./UpdateNotice";
+import type { ProgramUpdate } from "./useProgramUpdate";
 
 type Props = {
   run: Run;
   planned: PlannedPart;
   stepIndex: number;
-  hasUpdate: boolean;
+  update?: ProgramUpdate;
+  onReview: () => void;
   onChange: (run: Run) => void;
 };
 
-export function RunStep({ run, planned, stepIndex, hasUpdate, onChange }: Props): ReactNode {
+export function RunStep({ run, planned, stepIndex, update, onReview, onChange }: Props): ReactNode {
   const context = useTextContext();
   const { t } = context;
   const styles = useRunStyles();
   const { isPhone } = useLayout();
   const { haptics } = useServices().device;
   const [isConfirmingTools, setIsConfirmingTools] = useState(false);
-  // The operator's own correction reaches the run and the shop's records at different moments.
-  const isUpdateShown = useDelayedFlag(hasUpdate);
   const {
     progress,
     input: { machine },
@@ -45,22 +44,33 @@ export function RunStep({ run, planned, stepIndex, hasUpdate, onChange }: Props)
   const isUnconfirmed = useToolConfirmations(machine).needsConfirmation(step);
   const description = describeScaledStep(step, machine, machine.ramReference, context);
   const previousProgress = revertProgress(progress);
-  const advanceLabel = stepIndex === progress.stepCount - 1 ? t("run.finishPiece") : t("run.next");
-  const nextLabel = isUnconfirmed ? t("program.confirmTools.action") : advanceLabel;
 
   function advanceRun(): void {
     haptics.playTick();
-    onChange({ ...run, progress: advanceProgress(progress, hasUpdate) });
+    onChange({ ...run, progress: advanceProgress(progress, update !== undefined) });
   }
+
+  function getMainAction(): { label: string; onPress: () => void } {
+    if (update?.isDepthUnsafe) return { label: t("run.update.review"), onPress: onReview };
+    if (isUnconfirmed)
+      return { label: t("program.confirmTools.action"), onPress: () => setIsConfirmingTools(true) };
+    return {
+      label: stepIndex === progress.stepCount - 1 ? t("run.finishPiece") : t("run.next"),
+      onPress: advanceRun,
+    };
+  }
+
+  const mainAction = getMainAction();
 
   return (
     <>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.columns}>
         <View style={styles.drawingColumn}>
+          <UpdateNotice update={update} isBetweenPieces={stepIndex === 0} onReview={onReview} />
           <RunInstructions
             steps={planned.steps}
             stepIndex={stepIndex}
-            isFirstPiece={progress.completedPieceCount === (run.updatedAtPieceCount ?? 0)}
+            run={run}
             description={description}
           />
           <StepDrawing
@@ -73,8 +83,11 @@ export function RunStep({ run, planned, stepIndex, hasUpdate, onChange }: Props)
           />
         </View>
         <View style={styles.valueColumn}>
-          <RunValues description={description} machine={machine} isDepthHidden={isUnconfirmed} />
-          {isUpdateShown && <Notice tone="info" message={t("run.update.pending")} />}
+          <RunValues
+            description={description}
+            machine={machine}
+            isDepthHidden={isUnconfirmed || update?.isDepthUnsafe === true}
+          />
         </View>
       </ScrollView>
       <View style={styles.footer}>
@@ -91,12 +104,12 @@ export function RunStep({ run, planned, stepIndex, hasUpdate, onChange }: Props)
           <TouchableRipple
             borderless
             role="button"
-            aria-label={nextLabel}
-            onPress={isUnconfirmed ? () => setIsConfirmingTools(true) : advanceRun}
+            aria-label={mainAction.label}
+            onPress={mainAction.onPress}
             style={styles.nextButton}
           >
             <Text variant={isPhone ? "headlineSmall" : "headlineLarge"} color="onPrimary">
-              {nextLabel}
+              {mainAction.label}
             </Text>
           </TouchableRipple>
         </View>

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 
 import { Button } from "../../../common/components/Button";
 import { ListRow } from "../../../common/components/ListRow";
@@ -6,51 +6,71 @@ import { Notice } from "../../../common/components/Notice";
 import { ScrollColumn } from "../../../common/components/ScrollColumn";
 import { Section } from "../../../common/components/Section";
 import type { TextContext } from "../../../common/steps/describeIssue";
-import { describeStep } from "../../../common/steps/describeStep";
 import type { PlannedPart, PlannedStep } from "../../../common/steps/plannedPart";
 import { useTextContext } from "../../../common/steps/useTextContext";
 import { joinDetails } from "../../../common/text/joinDetails";
-import { createSnapshot, describeFirstError, type Run } from "./run";
+import { formatQuantity } from "../../../common/units/formatQuantity";
+import { useUnits } from "../../../common/units/UnitsProvider";
+import { describeScaledStep } from "../depthScale";
+import { createRun, describeFirstError, type Run } from "./run";
+import { RunStart } from "./RunStart";
 import type { ProgramUpdate } from "./useProgramUpdate";
 
 type Props = {
   run: Run;
   planned: PlannedPart;
   update: ProgramUpdate;
-  onChange: (run: Run) => void;
+  onDecided: (run: Run) => void;
 };
 
 function listStepTexts(
   { input: { machine }, steps }: PlannedPart,
   index: number,
   context: TextContext,
-): string[] {
+): (string | undefined)[] {
   const { t } = context;
   const step = steps.at(index);
   if (!step) return [];
-  const { angle, backgauge, depth, punch, die } = describeStep(step, machine, context);
+  const description = describeScaledStep(step, machine, machine.ramReference, context);
   return [
     t("steps.bend", { number: step.bendIndex + 1 }),
-    angle,
-    t("steps.backgaugeValue", { value: backgauge.text }),
-    t("run.update.depth", { value: depth.text }),
-    punch,
-    die,
-    machine.name,
+    description.angle,
+    t("steps.backgaugeValue", { value: description.backgauge.text }),
+    t("steps.depthValue", { value: description.depth.text }),
+    t("steps.gaugeHeightValue", { value: description.gaugeHeight.text }),
+    description.retract,
+    description.punch,
+    description.die,
+    description.handling?.label,
+    t(`steps.gaugeSides.${step.gaugeSide}`),
   ];
 }
 
-export function UpdateOffer({ run, planned, update, onChange }: Props): ReactNode {
+export function UpdateOffer({ run, planned, update, onDecided }: Props): ReactNode {
   const context = useTextContext();
   const { t } = context;
+  const { length } = useUnits();
+  const [isConfirmingBlank, setIsConfirmingBlank] = useState(false);
   const { isValid } = update.planned.plan;
+  const [previousFlatLength, flatLength] = [planned, update.planned].map(({ plan }) =>
+    formatQuantity(plan.flatLengthMm, length),
+  );
+  const hasSameOrder = planned.steps.every(
+    ({ bendIndex }, index) => bendIndex === update.planned.steps.at(index)?.bendIndex,
+  );
+  const progress = { ...run.progress, stepIndex: run.progress.stepIndex ?? 0 };
+  const updatedProgress = { ...progress, stepIndex: hasSameOrder ? progress.stepIndex : 0 };
 
   function renderStepChanges(_step: PlannedStep, index: number): ReactNode {
     const previousTexts = listStepTexts(planned, index, context);
-    const changes = listStepTexts(update.planned, index, context).flatMap((current, textIndex) => {
-      const previous = previousTexts[textIndex] ?? t("common.noValue");
-      return current === previous ? [] : t("run.update.change", { previous, current });
-    });
+    const changes = listStepTexts(update.planned, index, context).flatMap((text, textIndex) =>
+      text === previousTexts[textIndex]
+        ? []
+        : t("run.update.change", {
+            previous: previousTexts[textIndex] ?? t("common.noValue"),
+            current: text ?? t("common.noValue"),
+          }),
+    );
     return (
       changes.length > 0 && (
         <ListRow
@@ -64,28 +84,24 @@ export function UpdateOffer({ run, planned, update, onChange }: Props): ReactNod
   }
 
   function acceptUpdate(): void {
-    const progress = { ...run.progress, stepIndex: 0, stepCount: update.planned.steps.length };
-    onChange({
-      ...createSnapshot(update.sequenceId, update.planned),
-      progress,
-      updatedAtPieceCount: progress.completedPieceCount,
-    });
+    if (flatLength === previousFlatLength)
+      onDecided(createRun(update.sequenceId, update.planned, updatedProgress));
+    else setIsConfirmingBlank(true);
   }
 
-  function declineUpdate(): void {
-    onChange({
-      ...run,
-      declinedSignature: update.signature,
-      progress: { ...run.progress, stepIndex: 0 },
-    });
-  }
-
+  if (isConfirmingBlank && isValid)
+    return (
+      <RunStart
+        planned={update.planned}
+        sequenceId={update.sequenceId}
+        initialProgress={updatedProgress}
+        onStart={onDecided}
+      />
+    );
   return (
     <ScrollColumn>
-      <Section
-        title={t("run.update.title")}
-        description={isValid ? t("run.update.message") : undefined}
-      >
+      <Section title={t("run.update.title")}>
+        {update.isDepthUnsafe && <Notice tone="error" message={t("run.update.unsafe")} />}
         {!isValid && (
           <Notice
             tone="error"
@@ -93,9 +109,22 @@ export function UpdateOffer({ run, planned, update, onChange }: Props): ReactNod
             message={describeFirstError(update.planned, context)}
           />
         )}
+        {flatLength !== previousFlatLength && (
+          <Notice
+            tone="warning"
+            title={t("size.summary.flatLength")}
+            message={t("run.update.change", { previous: previousFlatLength, current: flatLength })}
+          />
+        )}
         {isValid && update.planned.steps.map(renderStepChanges)}
         {isValid && <Button label={t("run.update.accept")} onPress={acceptUpdate} />}
-        <Button variant="neutral" label={t("run.update.decline")} onPress={declineUpdate} />
+        {!update.isDepthUnsafe && (
+          <Button
+            variant="neutral"
+            label={t("run.update.decline")}
+            onPress={() => onDecided({ ...run, progress, declinedSignature: update.signature })}
+          />
+        )}
       </Section>
     </ScrollColumn>
   );

@@ -5,21 +5,34 @@ import type { PlannedPart, ShopPlanInput } from "../../../common/steps/plannedPa
 import type { RunProgress } from "../../../context/useUnfinishedRun";
 import { getDisplayedDepth } from "../depthScale";
 
-/** The inputs of a program, copied so that no synced edit changes its values. */
-export type ProgramSnapshot = { sequenceId: string; input: ShopPlanInput; steps: StepParameters[] };
-
-/** Stored in local state. */
-export type Run = ProgramSnapshot & {
+/** Stored in local state, with a copy of its inputs, so that no synced edit changes its values. */
+export type Run = {
+  sequenceId: string;
+  input: ShopPlanInput;
+  steps: StepParameters[];
   progress: RunProgress;
   /** The signature of a changed program that the operator chose not to use. */
   declinedSignature?: string;
-  /** The completed piece count when the operator last switched to a changed program. */
-  updatedAtPieceCount?: number;
+  /** The pieces that were complete when the run took these inputs. */
+  initialPieceCount: number;
 };
 
-export function createSnapshot(sequenceId: string, { input, steps }: PlannedPart): ProgramSnapshot {
+export type RunPosition = Pick<RunProgress, "stepIndex" | "completedPieceCount" | "pieceCount">;
+
+export function createRun(
+  sequenceId: string,
+  { input, plan, steps }: PlannedPart,
+  position: RunPosition,
+): Run {
+  const blankLengthMm = input.part.blankLengthMm ?? plan.flatLengthMm;
   const tools = [...new Set(steps.flatMap(({ punch, die }) => [punch, die]))];
-  return { sequenceId, input: { ...input, tools }, steps: steps.map(toStepParameters) };
+  return {
+    sequenceId,
+    input: { ...input, tools },
+    steps: steps.map(toStepParameters),
+    progress: { ...position, stepCount: steps.length, blankLengthMm },
+    initialPieceCount: position.completedPieceCount,
+  };
 }
 
 /** Equal for two programs that the operator would run in the same way. */
@@ -29,7 +42,13 @@ export function getProgramSignature({ input: { machine }, plan, steps }: Planned
     [step.bendAngleDeg, step.flip, step.backgaugeMm, step.gaugeHeightMm, step.retractMm],
     getDisplayedDepth(step, machine.ramReference),
   ]);
-  return JSON.stringify([machine.id, machine.lengthUnit, plan.isValid, stepValues]);
+  return JSON.stringify([
+    machine.id,
+    machine.lengthUnit,
+    plan.isValid,
+    plan.flatLengthMm.toFixed(2),
+    stepValues,
+  ]);
 }
 
 export function isRunComplete({ completedPieceCount, pieceCount }: RunProgress): boolean {

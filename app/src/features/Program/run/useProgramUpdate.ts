@@ -5,29 +5,65 @@ import {
   createPlannedPart,
   type PlannedPart,
 } from "../../../common/steps/plannedPart";
-import { useOpenPart } from "../../../context/part/OpenPartProvider";
+import { useOpenPart, type OpenPart } from "../../../context/part/OpenPartProvider";
+import { createDepthScale } from "../depthScale";
 import { getProgramSignature, type Run } from "./run";
 
-export type ProgramUpdate = { sequenceId: string; planned: PlannedPart; signature: string };
+export type ProgramUpdate = {
+  sequenceId: string;
+  planned: PlannedPart;
+  signature: string;
+  /** The Y reference or a tool's height changed, so the run's Y could drive the punch into the die. */
+  isDepthUnsafe: boolean;
+};
 
-/** The part's current program for the run's blank, when it differs from the one being run. */
+function hasContactReadingChanged(
+  { input, steps }: PlannedPart,
+  { machines, tools }: OpenPart,
+): boolean {
+  const reference = input.machine.ramReference;
+  const currentReference = machines.find(({ id }) => id === input.machine.id)?.ramReference;
+  return (
+    reference !== undefined &&
+    steps.some((step) => {
+      const [punch, die] = [step.punch, step.die].map(
+        (tool) => tools.find(({ id }) => id === tool.id) ?? tool,
+      );
+      return (
+        createDepthScale(step, reference).toDisplayed(0) !==
+        createDepthScale({ ...step, punch, die }, currentReference).toDisplayed(0)
+      );
+    })
+  );
+}
+
+/** The part's current program for the run's machine and blank, when it differs from the run's. */
 export function useProgramUpdate(run: Run, running: PlannedPart): ProgramUpdate | undefined {
-  const { sizedPart, sequences, activeSequence, machines, testBends } = useOpenPart();
-  const sequence = sequences.find(({ id }) => id === run.sequenceId) ?? activeSequence;
-  const machine = machines.find(({ id }) => id === sequence?.machineId);
-  const blankLengthMm = running.input.part.blankLengthMm ?? running.plan.flatLengthMm;
+  const openPart = useOpenPart();
+  const { sizedPart, sequences, machines, testBends } = openPart;
+  const machine = machines.find(({ id }) => id === run.input.machine.id);
+  const { id: sequenceId, steps } = sequences.find(
+    ({ machineId }) => machineId === machine?.id,
+  ) ?? { id: run.sequenceId, steps: run.steps };
+  const { blankLengthMm } = run.input.part;
 
-  const current = useMemo(() => {
-    if (!sizedPart?.isProfileValid || !sequence || !machine) return undefined;
+  const planned = useMemo(() => {
+    if (!sizedPart?.isProfileValid || !machine) return undefined;
     const input = createPlanInput(
       { ...sizedPart, part: { ...sizedPart.part, blankLengthMm } },
       machine,
       testBends,
     );
-    const planned = createPlannedPart(input, sequence.steps);
-    return { sequenceId: sequence.id, planned, signature: getProgramSignature(planned) };
-  }, [sizedPart, sequence, machine, testBends, blankLengthMm]);
+    return createPlannedPart(input, steps);
+  }, [sizedPart, steps, machine, testBends, blankLengthMm]);
+  if (!planned) return undefined;
 
-  const knownSignatures = [getProgramSignature(running), run.declinedSignature];
-  return current && !knownSignatures.includes(current.signature) ? current : undefined;
+  const signature = getProgramSignature(planned);
+  if ([getProgramSignature(running), run.declinedSignature].includes(signature)) return undefined;
+  return {
+    sequenceId,
+    planned,
+    signature,
+    isDepthUnsafe: hasContactReadingChanged(running, openPart),
+  };
 }

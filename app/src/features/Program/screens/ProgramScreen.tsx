@@ -1,4 +1,4 @@
-import { setBackgaugeCorrection } from "@bendline/bending";
+import { setBackgaugeCorrection, summarizePlan } from "@bendline/bending";
 import { useState, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
@@ -6,7 +6,7 @@ import { Button } from "../../../common/components/Button";
 import { Notice } from "../../../common/components/Notice";
 import { Screen } from "../../../common/components/Screen";
 import { useLayout } from "../../../common/layout/LayoutProvider";
-import type { PartScreenProps } from "../../../common/routes";
+import type { PartScreenProps, PartStep } from "../../../common/routes";
 import { NotPlannedState } from "../../../common/steps/NotPlannedState";
 import type { PlannedPart } from "../../../common/steps/plannedPart";
 import { useTextContext } from "../../../common/steps/useTextContext";
@@ -27,9 +27,9 @@ import { useProgramStyles } from "../styles/useProgramStyles";
 /** From this height only the table's rows scroll, so its labels and the corrections stay in view. */
 const MIN_SCROLLING_TABLE_WINDOW_HEIGHT = 740;
 
-type Props = { planned: PlannedPart; sequence: PartSequence; onOpenSequence: () => void };
+type Props = { planned: PlannedPart; sequence: PartSequence; onOpenStep: (step: PartStep) => void };
 
-function ProgramView({ planned, sequence, onOpenSequence }: Props): ReactNode {
+function ProgramView({ planned, sequence, onOpenStep }: Props): ReactNode {
   const context = useTextContext();
   const { t } = context;
   const styles = useProgramStyles();
@@ -46,6 +46,7 @@ function ProgramView({ planned, sequence, onOpenSequence }: Props): ReactNode {
   const reference = unconfirmedStep ? undefined : machine.ramReference;
   const program = createProgram(planned, reference, context);
   const { isCorrected, ...depthStatus } = program.depthStatus;
+  const { criticalCount, directCriticalCount } = summarizePlan(planned.input.part, plan);
   const isTableScrolling =
     useWindowDimensions().height >= MIN_SCROLLING_TABLE_WINDOW_HEIGHT && !isPhone;
   const Steps = isPhone ? ProgramCards : ProgramTable;
@@ -74,7 +75,20 @@ function ProgramView({ planned, sequence, onOpenSequence }: Props): ReactNode {
           <Notice
             tone="error"
             {...program.error}
-            action={{ label: t("program.invalid.action"), onPress: onOpenSequence }}
+            action={{ label: t("program.invalid.action"), onPress: () => onOpenStep("Sequence") }}
+          />
+        )}
+        {program.blankWarning !== undefined && (
+          <Notice
+            tone="warning"
+            message={program.blankWarning}
+            action={{ label: t("sequence.openAdjust"), onPress: () => onOpenStep("Adjust") }}
+          />
+        )}
+        {plan.isValid && directCriticalCount < criticalCount && (
+          <Notice
+            tone="neutral"
+            message={t("program.indirectCritical", { count: criticalCount - directCriticalCount })}
           />
         )}
         {haveValuesChanged(steps, sequence.steps) && (
@@ -149,12 +163,10 @@ export function ProgramScreen({ navigation }: PartScreenProps<"Program">): React
   const { activeSequence } = useOpenPart();
   const { planned } = usePlannedPart();
 
-  function openSequence(): void {
-    navigation.popTo("Sequence");
-  }
-
   if (!activeSequence || !planned?.steps.length)
-    return <NotPlannedState planned={planned} onOpenSequence={openSequence} />;
+    return (
+      <NotPlannedState planned={planned} onOpenSequence={() => navigation.popTo("Sequence")} />
+    );
   // A synced change of the steps or of the Y reference closes a dialog that was about the old ones.
   const key = JSON.stringify([
     planned.steps.map(({ bendIndex, gaugeSide, punchId, dieId }) => [
@@ -170,7 +182,7 @@ export function ProgramScreen({ navigation }: PartScreenProps<"Program">): React
       key={key}
       planned={planned}
       sequence={activeSequence}
-      onOpenSequence={openSequence}
+      onOpenStep={(step) => navigation.popTo(step)}
     />
   );
 }

@@ -36,12 +36,13 @@ export function RunScreen({ navigation, route }: PartScreenProps<"Run">): ReactN
 
   function renderContent(): ReactNode {
     if (isPending) return <LoadingState />;
+    const hasOtherBlank = run?.input.part.blankLengthMm !== planned?.input.part.blankLengthMm;
     const resumeNotice = run && (
       <Notice
-        tone="primary"
+        tone={hasOtherBlank ? "warning" : "primary"}
         icon="play-circle-outline"
-        title={t("run.start.unfinished")}
-        message={formatRunProgress(run.progress, t)}
+        title={t(`run.start.${hasOtherBlank ? "otherBlank" : "unfinished"}`)}
+        message={formatRunProgress(run.progress, context)}
         action={{ label: t("run.resume"), onPress: () => startRun(run) }}
       />
     );

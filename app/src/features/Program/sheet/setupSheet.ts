@@ -39,7 +39,7 @@ function renderProfile({ input, steps }: PlannedPart, { t, lengthUnit }: TextCon
   const length = LENGTH[lengthUnit];
   const { flanges } = input.part;
   const { shapes } = buildDimensionedProfile(
-    createAdjustedProfile(input, steps, length, t),
+    createAdjustedProfile(input, steps, input.machine.angleConvention, { t, lengthUnit }),
     PROFILE_SIZE,
     PRINT_PALETTE,
   );
@@ -156,6 +156,7 @@ export function renderSetupSheet(
           ${figures.map(({ label, value, suffix }) => html`<div><small>${label}</small>${value} ${suffix}</div>`)}
         </div>
         ${error && html`<p class="error">${error.title}. ${error.message}</p>`}
+        ${program.blankWarning && html`<p class="warning">${program.blankWarning}</p>`}
         ${renderProfile(planned, context)} ${renderBlank(planned, context)}
         <h2>${t("program.sheet.tools")}</h2>
         <div class="row">${tools.map((tool) => renderTool(tool, context))}</div>

@@ -85,12 +85,7 @@ export function SequenceEditorView({
         onPickTool={openToolPicker}
       >
         {hasFixes && (
-          <StepFixes
-            planned={planned}
-            stepIndex={index}
-            onApply={editor.setSteps}
-            onOpenSize={onOpenSize}
-          />
+          <StepFixes planned={planned} stepIndex={index} editor={editor} onOpenSize={onOpenSize} />
         )}
       </StepRow>
     );

@@ -16,6 +16,9 @@ import { useSnackbar } from "../../../common/components/SnackbarProvider";
 import { describeIssue } from "../../../common/steps/describeIssue";
 import type { PlannedPart, ShopPlanInput } from "../../../common/steps/plannedPart";
 import { useTextContext } from "../../../common/steps/useTextContext";
+import { formatQuantity } from "../../../common/units/formatQuantity";
+import { useUnits } from "../../../common/units/UnitsProvider";
+import { useOpenPart, useSizedPart } from "../../../context/part/OpenPartProvider";
 import { useAutoSequence } from "../hooks/useAutoSequence";
 import { useSequenceEditor } from "../hooks/useSequenceEditor";
 import { PlanningProgress } from "./PlanningProgress";
@@ -40,12 +43,15 @@ export function SequencePlanner({ input, planned, onOpenStep }: Props): ReactNod
   const { t } = context;
   const showSnackbar = useSnackbar();
   const editor = useSequenceEditor(input);
-  const [automaticSteps, setAutomaticSteps] = useState<StepParameters[]>([]);
+  const { length } = useUnits();
+  const { sequenceEdits, updateSequenceEdits } = useOpenPart();
+  const flatLength = formatQuantity(useSizedPart().analysis.flatLengthMm, length);
+  const [initialFlatLength] = useState(flatLength);
 
   function applyPlan(plan: Plan): void {
     const currentSteps = planned?.steps ?? [];
     const steps = carryOverCorrections(currentSteps, plan.steps);
-    setAutomaticSteps(steps);
+    updateSequenceEdits({ automaticSteps: steps });
     if (!haveSameParameters(steps, currentSteps)) editor.setSteps(steps);
     else if (plan.isValid) showSnackbar(t("sequence.alreadyBest"));
   }
@@ -76,7 +82,8 @@ export function SequencePlanner({ input, planned, onOpenStep }: Props): ReactNod
   }
 
   const blockingStep =
-    haveSameParameters(planned.steps, automaticSteps) && findBlockingStep(planned.plan);
+    haveSameParameters(planned.steps, sequenceEdits.automaticSteps) &&
+    findBlockingStep(planned.plan);
   return (
     <SequenceEditorView
       planned={planned}
@@ -99,6 +106,12 @@ export function SequencePlanner({ input, planned, onOpenStep }: Props): ReactNod
           tone="error"
           message={planMessage}
           action={{ label: t("sequence.openAdjust"), onPress: () => onOpenStep("Adjust") }}
+        />
+      )}
+      {flatLength !== initialFlatLength && (
+        <Notice
+          tone="info"
+          message={t("sequence.flatLengthChanged", { flatLength, initialFlatLength })}
         />
       )}
     </SequenceEditorView>

@@ -8,8 +8,8 @@ import { Button } from "../../../common/components/Button";
 import { getTool, hasStepError, type PlannedPart } from "../../../common/steps/plannedPart";
 import { formatQuantity } from "../../../common/units/formatQuantity";
 import { useUnits } from "../../../common/units/UnitsProvider";
-import { useOpenPart } from "../../../context/part/OpenPartProvider";
 import type { Tool } from "../../../services/api/records";
+import type { SequenceEditor } from "../hooks/useSequenceEditor";
 import { useStepRowStyles } from "../styles/useStepRowStyles";
 
 const MAX_FIX_COUNT = 2;
@@ -17,7 +17,7 @@ const MAX_FIX_COUNT = 2;
 type Props = {
   planned: PlannedPart;
   stepIndex: number;
-  onApply: (steps: StepParameters[]) => void;
+  editor: SequenceEditor;
   onOpenSize: () => void;
 };
 
@@ -48,11 +48,11 @@ function describeFix(fix: StepFix, tools: Tool[], t: TFunction): string {
 }
 
 /** Buttons for the changes that the engine has checked to clear a step. */
-export function StepFixes({ planned, stepIndex, onApply, onOpenSize }: Props): ReactNode {
+export function StepFixes({ planned, stepIndex, editor, onOpenSize }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStepRowStyles();
   const { length } = useUnits();
-  const { editContent, commitContent } = useOpenPart();
+
   const { input, steps } = planned;
   const fixes = useMemo(
     () => suggestFixes(input, steps, stepIndex).slice(0, MAX_FIX_COUNT),
@@ -61,11 +61,6 @@ export function StepFixes({ planned, stepIndex, onApply, onOpenSize }: Props): R
   const radiusIssue = steps[stepIndex].issues.find((issue) => issue.code === "punchRadiusTooLarge");
   const hasError = hasStepError(steps[stepIndex]);
   if (!hasError && !radiusIssue) return null;
-
-  function setRadius(insideRadiusOverrideMm: number): void {
-    editContent(() => ({ insideRadiusOverrideMm }));
-    commitContent();
-  }
 
   return (
     <View style={styles.fixes}>
@@ -76,7 +71,7 @@ export function StepFixes({ planned, stepIndex, onApply, onOpenSize }: Props): R
           label={t("sequence.fixes.useRadius", {
             radius: formatQuantity(radiusIssue.punchRadiusMm, length),
           })}
-          onPress={() => setRadius(radiusIssue.punchRadiusMm)}
+          onPress={() => editor.setInsideRadius(radiusIssue.punchRadiusMm)}
         />
       )}
       {fixes.map((fix) => (
@@ -85,7 +80,7 @@ export function StepFixes({ planned, stepIndex, onApply, onOpenSize }: Props): R
           isCompact
           variant="danger"
           label={describeFix(fix, input.tools, t)}
-          onPress={() => onApply(fix.steps)}
+          onPress={() => editor.setSteps(fix.steps)}
         />
       ))}
       {hasError && fixes.length === 0 && (

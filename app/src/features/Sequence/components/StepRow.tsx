@@ -13,9 +13,8 @@ import { describeStep } from "../../../common/steps/describeStep";
 import { IssueList } from "../../../common/steps/IssueList";
 import { hasStepError, type PlannedStep } from "../../../common/steps/plannedPart";
 import { useTextContext } from "../../../common/steps/useTextContext";
+import { describeAngle } from "../../../common/text/describeAngle";
 import { joinDetails } from "../../../common/text/joinDetails";
-import { formatExactQuantity } from "../../../common/units/formatQuantity";
-import { ANGLE } from "../../../common/units/quantities";
 import type { Machine, Tool } from "../../../services/api/records";
 import { useStepRowStyles } from "../styles/useStepRowStyles";
 
@@ -104,7 +103,7 @@ export const StepRow = memo(function StepRow({
               <Text variant={isPhone ? "bodySmall" : "bodyMedium"} color="secondaryText">
                 {joinDetails(
                   t("steps.bend", { number: step.bendIndex + 1 }),
-                  formatExactQuantity(step.bendAngleDeg, ANGLE),
+                  describeAngle(step.bendAngleDeg, machine.angleConvention, t),
                 )}
               </Text>
               {!isPhone && handling && <Badge {...handling} />}

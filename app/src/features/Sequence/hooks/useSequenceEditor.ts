@@ -1,10 +1,16 @@
-import { carryOverCorrections, evaluateSequence, type StepParameters } from "@bendline/bending";
-import { useState } from "react";
+import {
+  carryOverCorrections,
+  doStepsCoverBends,
+  evaluateSequence,
+  toStepParameters,
+  type StepParameters,
+} from "@bendline/bending";
 import { useTranslation } from "react-i18next";
 
 import { useSnackbar } from "../../../common/components/SnackbarProvider";
 import { createPlanInput, type ShopPlanInput } from "../../../common/steps/plannedPart";
 import { useOpenPart } from "../../../context/part/OpenPartProvider";
+import type { UndoEntry } from "../../../context/part/sequenceEdits";
 import { toStoredSteps, type PartSequence } from "../../../context/part/sequenceRecords";
 import { LAST_MACHINE_KEY } from "../../../context/part/usePlannedPart";
 import { useServices } from "../../../context/ServicesProvider";
@@ -16,21 +22,34 @@ export type SequenceEditor = {
   canUndo: boolean;
   setSteps(steps: readonly StepParameters[]): void;
   setMachine(machine: Machine): void;
+  setInsideRadius(radiusMm: number): void;
   undoEdit(): void;
   /** Makes the edited sequence a new variant, and takes the edits back from the original. */
   saveAsVariant(name: string): void;
 };
 
+function getSequenceKey({ id, machineId, steps }: PartSequence): string {
+  return JSON.stringify([id, machineId, steps.map(toStepParameters)]);
+}
+
 /** Every edit is saved at once in the active sequence, or in a new one when the part has none. */
 export function useSequenceEditor(input: ShopPlanInput): SequenceEditor {
   const { t } = useTranslation();
-  const shop = useShop();
+  const { localState } = useShop();
   const { generateId } = useServices();
   const showError = useErrorSnackbar();
   const showSnackbar = useSnackbar();
-  const { partId, testBends, activeSequence, saveSequence, saveVariant } = useOpenPart();
-  const [allHistory, setHistory] = useState<PartSequence[]>([]);
-  const history = allHistory.filter(({ id }) => id === activeSequence?.id);
+  const openPart = useOpenPart();
+  const { partId, activeSequence, sequenceEdits, updateSequenceEdits } = openPart;
+  // Undo must not erase a change that was made elsewhere since the last edit here.
+  const isHistoryCurrent =
+    activeSequence && getSequenceKey(activeSequence) === sequenceEdits.savedKey;
+  const undoEntries = isHistoryCurrent ? sequenceEdits.undoEntries : [];
+
+  function saveWithHistory(sequence: PartSequence, entries: UndoEntry[]): void {
+    updateSequenceEdits({ undoEntries: entries, savedKey: getSequenceKey(sequence) });
+    openPart.saveSequence(sequence);
+  }
 
   function saveEdit(machine: Machine, steps: readonly StepParameters[]): void {
     const sequence = activeSequence ?? {
@@ -38,40 +57,66 @@ export function useSequenceEditor(input: ShopPlanInput): SequenceEditor {
       partId,
       name: t("sequence.defaultName"),
     };
-    const plan = evaluateSequence(createPlanInput(input, machine, testBends), steps);
-    if (activeSequence) setHistory([...history, activeSequence]);
-    saveSequence({ ...sequence, machineId: machine.id, ...toStoredSteps(plan) });
+    const plan = evaluateSequence(createPlanInput(input, machine, openPart.testBends), steps);
+    const isUndoable = activeSequence && doStepsCoverBends(input.part, activeSequence.steps);
+    saveWithHistory(
+      { ...sequence, machineId: machine.id, ...toStoredSteps(plan) },
+      isUndoable ? [...undoEntries, { sequence: activeSequence }] : [],
+    );
+  }
+
+  function saveRadius(insideRadiusOverrideMm: number | null): void {
+    openPart.editContent(() => ({ insideRadiusOverrideMm }));
+    openPart.commitContent();
   }
 
   function setMachine(machine: Machine): void {
     if (!activeSequence || machine.id === activeSequence.machineId) return;
     // A backgauge correction was measured on the previous machine.
     saveEdit(machine, carryOverCorrections([], activeSequence.steps));
-    shop.localState.set(LAST_MACHINE_KEY, machine.id).catch(showError);
+    localState.set(LAST_MACHINE_KEY, machine.id).catch(showError);
+  }
+
+  function setInsideRadius(radiusMm: number): void {
+    if (!activeSequence) return;
+    const { insideRadiusOverrideMm } = openPart.content;
+    const plan = evaluateSequence(
+      { ...input, part: { ...input.part, insideRadiusOverrideMm: radiusMm } },
+      activeSequence.steps,
+    );
+    saveRadius(radiusMm);
+    saveWithHistory({ ...activeSequence, ...toStoredSteps(plan) }, [
+      ...undoEntries,
+      { sequence: activeSequence, insideRadiusOverrideMm },
+    ]);
   }
 
   function undoEdit(): void {
-    const previous = history.at(-1);
-    if (!previous || !activeSequence) return;
-    setHistory(history.slice(0, -1));
-    saveSequence({ ...previous, name: activeSequence.name, version: activeSequence.version });
+    const entry = undoEntries.at(-1);
+    if (!entry || !activeSequence) return;
+    if (entry.insideRadiusOverrideMm !== undefined) saveRadius(entry.insideRadiusOverrideMm);
+    saveWithHistory(restoreSteps(activeSequence, entry), undoEntries.slice(0, -1));
   }
 
   function saveAsVariant(name: string): void {
     if (!activeSequence) return;
-    const original = history.at(0);
-    setHistory([]);
-    saveSequence({ ...activeSequence, id: generateId(), version: undefined, name });
-    if (!original) return;
-    saveVariant({ ...original, name: activeSequence.name });
+    saveWithHistory({ ...activeSequence, id: generateId(), version: undefined, name }, []);
+    if (undoEntries.length === 0) return;
+    openPart.saveVariant(restoreSteps(activeSequence, undoEntries[0]));
     showSnackbar(t("sequence.variants.saved", { name, originalName: activeSequence.name }));
   }
 
   return {
-    canUndo: history.length > 0,
+    canUndo: undoEntries.length > 0,
     setSteps: (steps) => saveEdit(input.machine, steps),
     setMachine,
+    setInsideRadius,
     undoEdit,
     saveAsVariant,
   };
+}
+
+function restoreSteps(sequence: PartSequence, entry: UndoEntry): PartSequence {
+  const { machineId, steps, hasCollision } = entry.sequence;
+  return { ...sequence, machineId, steps, hasCollision };
 }

@@ -1,33 +1,28 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { v5 as createNameUuid } from "uuid";
 
 import { Button } from "../../../common/components/Button";
+import { COLLECTION_ICONS } from "../../../common/components/collectionIcons";
 import { EmptyState } from "../../../common/components/EmptyState";
-import type { IconName } from "../../../common/components/Icon";
 import { LoadingState } from "../../../common/components/LoadingState";
 import { useSnackbar } from "../../../common/components/SnackbarProvider";
 import { useUnits } from "../../../common/units/UnitsProvider";
-import { useServices } from "../../../context/ServicesProvider";
 import { useLiveRecords } from "../../../context/useRecords";
+import { useSession } from "../../../context/useSession";
 import { useShop } from "../../../context/useShop";
 import { useSyncState } from "../../../context/useSync";
 import type { SetupCollection } from "../../../services/api/records";
 import { useSetup } from "../hooks/useSetup";
 import { createStarterSet } from "../starterSet";
 
-const ICONS: Record<SetupCollection, IconName> = {
-  machines: "factory",
-  tools: "tools",
-  materials: "layers-outline",
-};
-
 type Props = { collection: SetupCollection };
 
 /** Offers the starter set, which fills every collection that is still empty. */
 export function EmptyTab({ collection }: Props): ReactNode {
   const { t } = useTranslation();
-  const { generateId } = useServices();
+  const shopId = useSession().me?.shop?.id;
   const { records } = useShop();
   const { lengthUnit } = useUnits();
   const { isReadOnly } = useSetup();
@@ -39,8 +34,19 @@ export function EmptyTab({ collection }: Props): ReactNode {
     tools: useLiveRecords("tools").data?.length === 0,
   };
 
-  function saveStarterSet(): Promise<void> {
-    const { machines, materials, tools } = createStarterSet(generateId, lengthUnit);
+  async function saveStarterSet(): Promise<void> {
+    // Two devices that add the set to the same records derive the same IDs, so it exists once.
+    const recordCount = (
+      await Promise.all([
+        records.list("machines"),
+        records.list("materials"),
+        records.list("tools"),
+      ])
+    ).flat().length;
+    const { machines, materials, tools } = createStarterSet(
+      (name) => createNameUuid(`${shopId}/${recordCount}/${name}`, createNameUuid.URL),
+      lengthUnit,
+    );
     const changes = [
       ...machines.map((record) => ({ collection: "machines" as const, record })),
       ...materials.map((record) => ({ collection: "materials" as const, record })),
@@ -56,7 +62,7 @@ export function EmptyTab({ collection }: Props): ReactNode {
 
   // Before the first sync, the shop may have records that this device has not seen.
   if (!isLoaded) return <LoadingState message={t("setup.firstSync")} />;
-  const state = { icon: ICONS[collection], title: t(`setup.${collection}.empty`) };
+  const state = { icon: COLLECTION_ICONS[collection], title: t(`setup.${collection}.empty`) };
   if (isReadOnly) return <EmptyState {...state} message={t("setup.emptyReadOnly")} />;
 
   const isShopEmpty = Object.values(isEmpty).every(Boolean);

@@ -109,7 +109,7 @@ export function createDepthPlotShapes(
       ];
     }),
     ...markers.map((point, index) =>
-      createMarker(project(point), group.entries[index].status === "counts"),
+      createMarker(project(point), group.entries[index].status === "effective"),
     ),
   ];
 }

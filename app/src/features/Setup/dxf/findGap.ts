@@ -1,7 +1,8 @@
 import { calculateBounds, type Point } from "@bendline/bending";
 
+import { calculateDistance } from "../../../common/drawings/polyline";
 import type { DxfErrorLocation } from "./DxfError";
-import { calculateDistance, getLooseEnds, type GraphNode } from "./pathGraph";
+import { getLooseEnds, type GraphNode } from "./pathGraph";
 import { findComponents } from "./traceOutlines";
 
 /** `markers` are the two ends of the gap, and `size` is the size of the open shape. */

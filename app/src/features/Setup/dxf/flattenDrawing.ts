@@ -13,7 +13,7 @@ export type FlatDrawing = {
 
 /** Maps (x, y) to (a·x + c·y + e, b·x + d·y + f). */
 type Transform = readonly [a: number, b: number, c: number, d: number, e: number, f: number];
-type Placement = { transform: Transform; layer: string; depth: number };
+type InsertContext = { transform: Transform; layer: string; depth: number };
 
 const IDENTITY: Transform = [1, 0, 0, 1, 0, 0];
 const MIRROR_X: Transform = [-1, 0, 0, 1, 0, 0];
@@ -88,7 +88,7 @@ export function flattenDrawing(drawing: Drawing): FlatDrawing {
     paths.push(transformPath(transform, path));
   }
 
-  function addEntity(source: Entity, parent: Placement): void {
+  function addEntity(source: Entity, parent: InsertContext): void {
     if (++elementCount > MAX_ELEMENT_COUNT) throw new DxfError("tooComplex");
     if (parent.depth > MAX_BLOCK_DEPTH) throw new DxfError("damaged");
     const layer = source.layer && source.layer !== DEFAULT_LAYER ? source.layer : parent.layer;
@@ -98,8 +98,8 @@ export function flattenDrawing(drawing: Drawing): FlatDrawing {
     if (entity.type === "INSERT") {
       const block = blocks.get(entity.block?.toUpperCase()) ?? {};
       const blockTransform = combineTransforms(transform, getInsertTransform(entity, block));
-      const placement = { transform: blockTransform, layer, depth: parent.depth + 1 };
-      for (const child of block.entities ?? []) addEntity(child, placement);
+      const insertContext = { transform: blockTransform, layer, depth: parent.depth + 1 };
+      for (const child of block.entities ?? []) addEntity(child, insertContext);
     } else if (entity.type === "SPLINE") {
       addPath(flatDrawing.splines, entity.controlPoints.map(toPoint), transform);
     } else {

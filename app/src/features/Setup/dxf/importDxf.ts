@@ -6,12 +6,13 @@ import {
   type ToolOrientation,
 } from "@bendline/bending";
 
+import { calculateDistance } from "../../../common/drawings/polyline";
 import { getDeclaredUnit, inferUnit, scaleOutline, type DrawingUnit } from "./drawingUnits";
 import { DxfError } from "./DxfError";
 import { calculateSize, findGap, type Gap } from "./findGap";
 import { flattenDrawing } from "./flattenDrawing";
 import { parseDrawing } from "./parseDrawing";
-import { buildPathGraph, calculateDistance, splitAtJunctions } from "./pathGraph";
+import { buildPathGraph, splitAtJunctions } from "./pathGraph";
 import { traceOutlines } from "./traceOutlines";
 
 /** A closed shape that has a tip or a V. */

@@ -1,5 +1,7 @@
 import { calculateDistanceToEdge, type Point } from "@bendline/bending";
 
+import { calculateDistance } from "../../../common/drawings/polyline";
+
 /** A point at which paths end. `exits` is sorted counter-clockwise. */
 export type GraphNode = { point: Point; exits: HalfEdge[] };
 
@@ -20,10 +22,6 @@ const MAX_JUNCTION_TEST_COUNT = 2_000_000;
 /** The side of a cell of the spatial hash, in tolerances. Most points then need one lookup. */
 const CELL_TOLERANCE_COUNT = 8;
 const GRID_HASH_MULTIPLIER = 32_749;
-
-export function calculateDistance(a: Point, b: Point): number {
-  return Math.hypot(a.x - b.x, a.y - b.y);
-}
 
 /** Returns a function that maps a point to the oldest node within `tolerance`, or to a new one. */
 function createNodeResolver(nodes: GraphNode[], tolerance: number): (point: Point) => GraphNode {

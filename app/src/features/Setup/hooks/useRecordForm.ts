@@ -16,7 +16,7 @@ type Options<Name extends SetupCollection, Values, Output> = {
   record: RecordInput<Name>;
   schema: z.ZodType<Output, Values>;
   toValues: (record: RecordInput<Name>) => NoInfer<Values>;
-  toRecord: (output: Output, loaded: RecordInput<Name>) => RecordInput<Name>;
+  toRecord: (output: Output, baseRecord: RecordInput<Name>) => RecordInput<Name>;
   /** The record took work before the form opened, so leaving it unsaved is questioned too. */
   hasPriorWork?: boolean;
 };
@@ -46,14 +46,14 @@ export function useRecordForm<Name extends SetupCollection, Values extends Field
   const showSnackbar = useSnackbar();
   const keypadStore = useKeypadStore();
   const { setHasUnsavedChanges } = useSetup();
-  const [loaded, setLoaded] = useState(record);
+  const [baseRecord, setBaseRecord] = useState(record);
   const form = useForm<Values, unknown, Output>({
-    values: toValues(loaded),
+    values: toValues(baseRecord),
     resolver: zodResolver(schema),
   });
   const { subscribe, trigger } = form;
   const { isDirty, isSubmitting, errors } = form.formState;
-  if (!isDirty && loaded !== record) setLoaded(record);
+  if (!isDirty && baseRecord !== record) setBaseRecord(record);
 
   const hasUnsavedChanges = isDirty || (hasPriorWork && record.version === undefined);
   useEffect(() => {
@@ -74,7 +74,7 @@ export function useRecordForm<Name extends SetupCollection, Values extends Field
   async function saveOutput(output: Output): Promise<void> {
     keypadStore.getState().hideKeypad();
     Keyboard.dismiss();
-    const edited = { ...toRecord(output, loaded), hasTypicalValues: undefined };
+    const edited = { ...toRecord(output, baseRecord), hasTypicalValues: undefined };
     try {
       await shop.records.save(collection, edited);
       form.reset(toValues(edited));

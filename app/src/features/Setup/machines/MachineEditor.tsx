@@ -37,8 +37,8 @@ export function MachineEditor({ machine }: { machine: RecordInput<"machines"> })
       forceUnit: record.forceUnit ?? "tonne",
       ramReference: record.ramReference ?? null,
     }),
-    toRecord: (fields, loaded) => ({
-      ...loaded,
+    toRecord: (fields, baseRecord) => ({
+      ...baseRecord,
       ...fields,
       ramReference: fields.ramReference ?? undefined,
     }),

@@ -27,8 +27,8 @@ export function MaterialEditor({ material }: { material: RecordInput<"materials"
     record: material,
     schema,
     toValues: (record) => ({ ...record, gaugeTable: record.gaugeTable ?? null }),
-    toRecord: (fields, loaded) => ({
-      ...loaded,
+    toRecord: (fields, baseRecord) => ({
+      ...baseRecord,
       ...fields,
       gaugeTable: fields.gaugeTable ?? undefined,
     }),

@@ -22,7 +22,7 @@ import { useSetup } from "../hooks/useSetup";
 import { getMeasurementTime, type TestBendEntry } from "./groupTestBends";
 
 const STATUS_BADGES = {
-  counts: { tone: "success", icon: "check" },
+  effective: { tone: "success", icon: "check" },
   replaced: { tone: "neutral", icon: "close" },
   outdated: { tone: "warning", icon: "close" },
 } as const;

@@ -4,7 +4,7 @@ import { isLive } from "../../../services/api/recordRules";
 import type { Machine, Material, TestBend, Tool } from "../../../services/api/records";
 
 /** `outdated`: a tool or the machine's reference has changed. `replaced`: by a newer test bend. */
-export type TestBendEntry = { testBend: TestBend; status: "counts" | "replaced" | "outdated" };
+export type TestBendEntry = { testBend: TestBend; status: "effective" | "replaced" | "outdated" };
 
 export type TestBendGroup = {
   key: string;
@@ -42,7 +42,7 @@ function createGroup(
   const current = selectTestBends(testBends, machine, materialId, [punch, die]);
   const effective = selectEffectiveTestBends(setup, current);
   const entries = testBends.map((testBend): TestBendEntry => {
-    if (effective.includes(testBend)) return { testBend, status: "counts" };
+    if (effective.includes(testBend)) return { testBend, status: "effective" };
     return { testBend, status: current.includes(testBend) ? "replaced" : "outdated" };
   });
   return { key, machine, ...setup, effective, entries };

@@ -34,8 +34,8 @@ export function OutlineToolEditor({ tool, onDuplicate }: Props): ReactNode {
       heightMm,
       profilePolygon,
     }),
-    toRecord: (fields, loaded) => ({
-      ...loaded,
+    toRecord: (fields, baseRecord) => ({
+      ...baseRecord,
       ...fields,
       maxLoadKnPerM: fields.maxLoadKnPerM ?? undefined,
     }),

@@ -6,7 +6,7 @@ import { Text } from "../../../common/components/Text";
 import { FormNumberField } from "../../../common/fields/FormNumberField";
 import { FormTextField } from "../../../common/fields/FormTextField";
 import { useIsKeypadActive } from "../../../common/fields/KeypadProvider";
-import { LINEAR_LOAD } from "../../../common/units/quantities";
+import { LENGTH, LINEAR_LOAD } from "../../../common/units/quantities";
 import { useUnits } from "../../../common/units/UnitsProvider";
 import { useForceUnit } from "../../../context/useForceUnit";
 import type { RecordInput } from "../../../services/api/records";
@@ -41,8 +41,8 @@ export function TemplateToolEditor({ tool, template, onDuplicate }: Props): Reac
       maxLoadKnPerM: record.maxLoadKnPerM ?? null,
       parameters: resolveTemplateParameters(template, { ...record.templateParameters, ...record }),
     }),
-    toRecord: ({ name, maxLoadKnPerM, parameters }, loaded) => ({
-      ...loaded,
+    toRecord: ({ name, maxLoadKnPerM, parameters }, baseRecord) => ({
+      ...baseRecord,
       ...buildTemplateTool(template, parameters),
       name,
       maxLoadKnPerM: maxLoadKnPerM ?? undefined,
@@ -56,13 +56,19 @@ export function TemplateToolEditor({ tool, template, onDuplicate }: Props): Reac
   const activeParameter = useIsKeypadActive() ? lastParameter : undefined;
 
   // A name that states the sizes follows them, so that a V20 is never called V16.
-  const suggestedName = suggestToolName(t, { ...drawnTool, template }, length);
-  const previousSuggestionRef = useRef(suggestedName);
+  const [metricName, inchName] = [LENGTH.mm, LENGTH.inch].map((unit) =>
+    suggestToolName(t, { ...drawnTool, template }, unit),
+  );
+  const previousNamesRef = useRef({ metricName, inchName });
+  const { isDirty } = form.formState;
   useEffect(() => {
-    const name = getValues("name").replace(previousSuggestionRef.current, suggestedName);
-    previousSuggestionRef.current = suggestedName;
-    if (name !== getValues("name")) setValue("name", name, { shouldDirty: true });
-  }, [suggestedName, getValues, setValue]);
+    const previous = previousNamesRef.current;
+    const name = getValues("name")
+      .replace(previous.metricName, metricName)
+      .replace(previous.inchName, inchName);
+    previousNamesRef.current = { metricName, inchName };
+    if (isDirty && name !== getValues("name")) setValue("name", name, { shouldDirty: true });
+  }, [metricName, inchName, isDirty, getValues, setValue]);
 
   return (
     <RecordEditor

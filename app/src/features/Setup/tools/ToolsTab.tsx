@@ -11,6 +11,7 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import { OptionsMenu } from "../../../common/components/OptionsMenu";
 import { ToolDrawing } from "../../../common/drawings/ToolDrawing";
 import { useLayout } from "../../../common/layout/LayoutProvider";
+import { createCopyName } from "../../../common/text/createCopyName";
 import { compareTools } from "../../../common/text/toolOrder";
 import { formatShortLength } from "../../../common/units/formatQuantity";
 import { useUnits } from "../../../common/units/UnitsProvider";
@@ -65,7 +66,7 @@ export function ToolsTab(): ReactNode {
         ...tool,
         id: generateId(),
         version: undefined,
-        name: t("setup.tools.copyName", { name: tool.name }),
+        name: createCopyName(tool.name, t),
       });
     return tool.template ? (
       <TemplateToolEditor

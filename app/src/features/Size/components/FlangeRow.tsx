@@ -1,4 +1,4 @@
-import { toInsideAngle } from "@bendline/bending";
+import { toInsideAngle, type BendDirection } from "@bendline/bending";
 import { memo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -51,6 +51,8 @@ export const FlangeRow = memo(function FlangeRow({
   const { isPhone } = useLayout();
   const [lengthMessage, setLengthMessage] = useState<string>();
   const [angleMessage, setAngleMessage] = useState<string>();
+  // Removing a minus sign while typing brings this direction back.
+  const [directionBeforeSign, setDirectionBeforeSign] = useState<BendDirection>();
   const [wasSelected, setWasSelected] = useState(false);
   if (isSelected && !wasSelected) setWasSelected(true);
 
@@ -62,10 +64,17 @@ export const FlangeRow = memo(function FlangeRow({
   const message = lengthMessage ?? angleMessage;
 
   function changeAngle(angleDeg: number | null, isNegative: boolean): void {
+    const unsignedDirection = directionBeforeSign ?? direction;
+    setDirectionBeforeSign(isNegative ? unsignedDirection : undefined);
     onChange(index, {
       bendAngleDeg: angleDeg === null ? null : convertAngle(angleDeg, angleConvention),
-      ...(isNegative && { direction: "down" }),
+      direction: isNegative ? "down" : unsignedDirection,
     });
+  }
+
+  function activateAngle(): void {
+    setDirectionBeforeSign(undefined);
+    onSelect(index);
   }
 
   function describeOtherAngle(): string | undefined {
@@ -109,7 +118,7 @@ export const FlangeRow = memo(function FlangeRow({
               value={bendAngleDeg === null ? null : convertAngle(bendAngleDeg, angleConvention)}
               error={angleError}
               onErrorChange={setAngleMessage}
-              onActivate={() => onSelect(index)}
+              onActivate={activateAngle}
               onChange={changeAngle}
             />
           )}

@@ -33,7 +33,7 @@ export function FlangeTable({ selectedIndex, onSelect, onLengthField }: Props): 
   const { isPhone } = useLayout();
   const { length } = useUnits();
   const { content, editContent } = useOpenPart();
-  const [{ angleConvention = "bend" }, updatePreferences] = usePreferences();
+  const [{ angleConvention }, updatePreferences] = usePreferences();
   const errors = useSizeErrors(content);
   const [firstEmptyIndex] = useState(
     content.flanges.findIndex(({ lengthMm }) => lengthMm === null),

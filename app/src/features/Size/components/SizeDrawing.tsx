@@ -16,6 +16,7 @@ import type { Quantity } from "../../../common/units/quantities";
 import { useUnits } from "../../../common/units/UnitsProvider";
 import { useOpenPart } from "../../../context/part/OpenPartProvider";
 import { findBendWithoutReference } from "../../../context/part/partContent";
+import { usePreferences } from "../../../context/usePreferences";
 import { createPreviewDrawing } from "../previewDrawing";
 import { useSizeStyles } from "../styles/useSizeStyles";
 import { ReferenceQuestion } from "./ReferenceQuestion";
@@ -43,6 +44,7 @@ export function SizeDrawing({ selectedIndex, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useSizeStyles();
   const { length } = useUnits();
+  const [{ angleConvention }] = usePreferences();
   const openPart = useOpenPart();
   const { content, sizedPart } = openPart;
   const issue = sizedPart?.analysis.issues.at(0);
@@ -54,7 +56,7 @@ export function SizeDrawing({ selectedIndex, onSelect }: Props): ReactNode {
 
   const profile = {
     drawing: createPreviewDrawing(openPart),
-    bendLabels: listBendLabels(estimateBendAngles(content), t),
+    bendLabels: listBendLabels(estimateBendAngles(content), angleConvention, t),
     dimensions: content.flanges.map(({ lengthMm }, index) => ({
       text: isTypedLength(lengthMm) ? formatExactNumber(lengthMm, length) : t("size.unknownLength"),
       isHighlighted: index === selectedIndex,

@@ -52,7 +52,7 @@ export function useSketch(): Sketch {
     setShapeCount(shapeCount + 1);
   }
 
-  /** Without an edit to take back, removes the last vertex. */
+  /** Without an edit to take back, removes the last vertex, whose flange has no size yet. */
   function undoEdit(): void {
     const shortened = points.slice(0, -1);
     const previous = history.at(-1) ?? {
@@ -67,7 +67,7 @@ export function useSketch(): Sketch {
 
   return {
     points,
-    canUndo: history.length > 0 || points.length > 0,
+    canUndo: history.length > 0 || (points.length > 0 && !flanges.at(-1)?.lengthMm),
     shapeCount,
     setPoints: (newPoints) =>
       applyEdit({ sketch: newPoints, flanges: deriveFlanges(newPoints, flanges) }),

@@ -74,7 +74,7 @@ export function SketchScreen(): ReactNode {
         )}
       </DrawingCanvas>
       <View style={styles.toolbar}>
-        {canUndo ? (
+        {canUndo || points.length > 0 ? (
           <>
             <Button
               variant="neutral"
@@ -83,7 +83,12 @@ export function SketchScreen(): ReactNode {
               onPress={() => setIsChoosingShape(true)}
               style={styles.shapeButton}
             />
-            <ToolButton icon="undo" label={t("common.undo")} onPress={undoEdit} />
+            <ToolButton
+              icon="undo"
+              label={t("common.undo")}
+              isDisabled={!canUndo}
+              onPress={undoEdit}
+            />
             <ToolButton
               icon="eraser"
               label={t("sketch.clear")}

@@ -5,8 +5,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Dialog } from "../../../common/components/Dialog";
+import { Notice } from "../../../common/components/Notice";
 import { Text } from "../../../common/components/Text";
 import { useErrorSnackbar } from "../../../context/useErrorText";
+import { usePart } from "../../../context/useRecords";
 import { useShop } from "../../../context/useShop";
 import { isLive } from "../../../services/api/recordRules";
 import type { QueueEntry } from "../../../services/sync/queueEntries";
@@ -22,18 +24,20 @@ type Props = {
 };
 
 function explainConflict(
-  { operation, serverRecord, isPartDeleted }: QueueEntry,
+  { operation, localRecord, serverRecord, isPartDeleted }: QueueEntry,
   t: TFunction,
 ): string {
-  if (!serverRecord) return t("sync.conflict.missingOnServer");
   if (operation === "delete") return t("sync.conflict.deletedHere");
   if (isPartDeleted) return t("sync.conflict.partDeletedOnServer");
+  if (!serverRecord) return t("sync.conflict.missingOnServer");
+  if (serverRecord.version <= localRecord.version) return t("sync.conflict.olderOnServer");
   return isLive(serverRecord) ? t("sync.conflict.edited") : t("sync.conflict.deletedOnServer");
 }
 
 export function ConflictDialog({ entry, onDismiss, onResolved }: Props): ReactNode {
   const { t } = useTranslation();
   const { sync } = useShop();
+  const hasDraft = usePart(entry.id).data?.draft !== undefined;
   const { mutate, isPending } = useMutation({
     mutationFn: (choice: "mine" | "server") =>
       choice === "mine" ? sync.keepMine(entry) : sync.takeServer(entry).then(() => ({})),
@@ -68,6 +72,7 @@ export function ConflictDialog({ entry, onDismiss, onResolved }: Props): ReactNo
         <VersionPreview title={t("sync.conflict.server")} record={entry.serverRecord} />
       </View>
       <DifferenceTable entry={entry} />
+      {hasDraft && <Notice tone="warning" message={t("sync.conflict.draft")} />}
     </Dialog>
   );
 }

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../../common/components/Button";
+import { COLLECTION_ICONS } from "../../../common/components/collectionIcons";
 import { ConfirmDialog } from "../../../common/components/ConfirmDialog";
-import type { IconName } from "../../../common/components/Icon";
 import { ListRow } from "../../../common/components/ListRow";
 import { joinDetails } from "../../../common/text/joinDetails";
 import { useErrorSnackbar } from "../../../context/useErrorText";
@@ -12,14 +12,7 @@ import type { Collection } from "../../../services/api/records";
 import type { QueueEntry } from "../../../services/sync/queueEntries";
 import { getEntryName } from "../getEntryName";
 
-const COLLECTION_ICONS: Record<Collection, IconName> = {
-  parts: "vector-polyline",
-  sequences: "format-list-numbered",
-  machines: "factory",
-  tools: "tools",
-  materials: "layers-outline",
-  testBends: "angle-acute",
-};
+const SETUP_COLLECTIONS: Collection[] = ["materials", "machines", "tools"];
 
 type Props = { entry: QueueEntry; onReview: () => void };
 
@@ -29,6 +22,8 @@ export function QueueRow({ entry, onReview }: Props): ReactNode {
   const showError = useErrorSnackbar();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const name = getEntryName(entry, t);
+  const isNewSetupRecord =
+    entry.operation === "create" && SETUP_COLLECTIONS.includes(entry.collection);
   const description = joinDetails(
     t(`sync.collections.${entry.collection}`),
     t(`sync.operations.${entry.operation}`),
@@ -66,7 +61,7 @@ export function QueueRow({ entry, onReview }: Props): ReactNode {
         <ConfirmDialog
           isDestructive
           title={t("sync.discard.title", { name })}
-          message={t("sync.discard.message")}
+          message={isNewSetupRecord ? t("sync.discard.newSetupMessage") : t("sync.discard.message")}
           confirmLabel={t("sync.discard.action")}
           onConfirm={() => void sync.discard(entry).catch(showError)}
           onDismiss={() => setIsDiscarding(false)}

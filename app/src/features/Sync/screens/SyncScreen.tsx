@@ -17,11 +17,10 @@ import { useErrorText } from "../../../context/useErrorText";
 import { useShop } from "../../../context/useShop";
 import { useQueue, useSyncState } from "../../../context/useSync";
 import type { MutationStatus } from "../../../services/database/types";
+import { STATUSES_BY_URGENCY } from "../../../services/shop/partList";
 import type { Resolution } from "../../../services/sync/resolution";
 import { ConflictDialog } from "../components/ConflictDialog";
 import { QueueRow } from "../components/QueueRow";
-
-const STATUSES: MutationStatus[] = ["conflict", "refused", "waiting"];
 
 function ConnectionNotice(): ReactNode {
   const { t } = useTranslation();
@@ -81,7 +80,7 @@ export function SyncScreen({ navigation, route }: RootScreenProps<"Sync">): Reac
     return (
       <ScrollColumn>
         <ConnectionNotice />
-        {STATUSES.map(renderSection)}
+        {STATUSES_BY_URGENCY.map(renderSection)}
         {queue.length === 0 && (
           <EmptyState
             tone="success"
