@@ -33,6 +33,7 @@ test("program and run", async ({ page, shop, api, setup }) => {
   await tapButton(page, "Finish piece");
   await captureScreen(page, "run-update");
   await tapButton(page, "Use the new values");
+  await tapButton(page, "Start");
   for (const label of ["Next bend", "Next bend", "Next bend", "Finish piece"])
     await tapButton(page, label);
   await captureScreen(page, "run-complete");

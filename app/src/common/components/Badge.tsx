@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { usePalette } from "../theme/themes";
@@ -8,7 +8,12 @@ import { Text } from "./Text";
 
 type Props = { label: string; tone?: Tone; icon?: IconName; style?: StyleProp<ViewStyle> };
 
-export function Badge({ label, tone = "primary", icon, style }: Props): ReactNode {
+export const Badge = memo(function Badge({
+  label,
+  tone = "primary",
+  icon,
+  style,
+}: Props): ReactNode {
   const palette = usePalette();
   const { container, content } = TONE_COLORS[tone];
   return (
@@ -19,7 +24,7 @@ export function Badge({ label, tone = "primary", icon, style }: Props): ReactNod
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -8,6 +8,7 @@ import type { Palette } from "../theme/palette";
 import { usePalette } from "../theme/themes";
 import { TYPESCALE } from "../theme/typography";
 import { Icon, type IconName } from "./Icon";
+import { memoizePressable } from "./memoizePressable";
 
 export type ButtonVariant =
   "primary" | "tonal" | "neutral" | "warning" | "danger" | "text" | "neutralText" | "dangerText";
@@ -39,7 +40,7 @@ export type ButtonProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Button({
+export const Button = memoizePressable(function Button({
   label,
   onPress,
   variant = "primary",
@@ -84,7 +85,7 @@ export function Button({
       </PaperButton>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { maxWidth: "100%" },

@@ -6,6 +6,7 @@ import { FIELD_RADIUS, MIN_TOUCH_SIZE } from "../theme/metrics";
 import type { Palette } from "../theme/palette";
 import { usePalette } from "../theme/themes";
 import type { IconName } from "./Icon";
+import { memoizePressable } from "./memoizePressable";
 
 type Props = {
   icon: IconName;
@@ -19,7 +20,7 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function IconButton({
+export const IconButton = memoizePressable(function IconButton({
   icon,
   label,
   onPress,
@@ -43,7 +44,7 @@ export function IconButton({
       style={[styles.button, { width: size, height: size }, style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { margin: 0, borderRadius: FIELD_RADIUS },

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { createStylesHook } from "../theme/createStylesHook";
@@ -7,7 +7,10 @@ import { Text } from "./Text";
 type Props = { index: number; isHighlighted?: boolean };
 
 /** Shows a flange's or step's zero-based `index` as the number that users count from 1. */
-export function IndexBadge({ index, isHighlighted = false }: Props): ReactNode {
+export const IndexBadge = memo(function IndexBadge({
+  index,
+  isHighlighted = false,
+}: Props): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.badge, isHighlighted && styles.highlighted]}>
@@ -16,7 +19,7 @@ export function IndexBadge({ index, isHighlighted = false }: Props): ReactNode {
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(({ palette }) => ({
   badge: {

@@ -19,7 +19,7 @@ const TONE_DEFAULTS: Record<Tone, { icon: IconName; buttonVariant: ButtonVariant
   error: { icon: "alert-octagon", buttonVariant: "danger" },
 };
 
-type Props = {
+export type NoticeProps = {
   tone: Tone;
   title?: string;
   message?: string;
@@ -29,7 +29,7 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Notice({ tone, title, message, icon, action, style }: Props): ReactNode {
+export function Notice({ tone, title, message, icon, action, style }: NoticeProps): ReactNode {
   const palette = usePalette();
   const { container, content } = TONE_COLORS[tone];
   const defaults = TONE_DEFAULTS[tone];

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 
 import { useLayout } from "../layout/LayoutProvider";
@@ -14,7 +14,13 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Statistic({ label, value, suffix, color, style }: Props): ReactNode {
+export const Statistic = memo(function Statistic({
+  label,
+  value,
+  suffix,
+  color,
+  style,
+}: Props): ReactNode {
   const { isPhone } = useLayout();
   const suffixText = suffix ? ` ${suffix}` : "";
   return (
@@ -30,4 +36,4 @@ export function Statistic({ label, value, suffix, color, style }: Props): ReactN
       </Text>
     </View>
   );
-}
+});

@@ -1,5 +1,13 @@
-import { useEffect, useEffectEvent, useImperativeHandle, type ReactNode, type Ref } from "react";
+import {
+  memo,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  type ReactNode,
+  type Ref,
+} from "react";
 import { Pressable, TextInput, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
 import { Text } from "../components/Text";
 import { MAX_FONT_SCALE } from "../theme/metrics";
@@ -26,8 +34,7 @@ export type NumberFieldProps = FieldProps &
     ref?: Ref<NumberFieldHandle>;
   };
 
-/** A text input for a number with a unit. It opens the screen's `Keypad`, not the soft keyboard. */
-export function NumberField({
+const MemoizedNumberField = memo(function MemoizedNumberField({
   label,
   isLabelHidden,
   error,
@@ -104,4 +111,9 @@ export function NumberField({
       </Pressable>
     </FieldFrame>
   );
+});
+
+/** A text input for a number with a unit. It opens the screen's `Keypad`, not the soft keyboard. */
+export function NumberField({ onChange, ...props }: NumberFieldProps): ReactNode {
+  return <MemoizedNumberField {...props} onChange={useLatestCallback(onChange)} />;
 }

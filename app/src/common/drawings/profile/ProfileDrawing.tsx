@@ -1,11 +1,12 @@
+import type { Point } from "@bendline/bending";
 import type { ReactNode } from "react";
-import { Pressable, type ViewStyle } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 
+import { memoizePressable } from "../../components/memoizePressable";
 import type { Size } from "../../layout/useMeasuredSize";
 import { MIN_TOUCH_SIZE } from "../../theme/metrics";
 import { ShapesSvg } from "../ShapesSvg";
 import { buildDimensionedProfile, type DimensionedProfile } from "./dimensionedProfile";
-import type { LabelBox } from "./labelLayout";
 
 type Props = {
   profile: DimensionedProfile;
@@ -15,16 +16,25 @@ type Props = {
   onPressDimension: (flangeIndex: number) => void;
 };
 
-function getTouchArea({ center, width }: LabelBox): ViewStyle {
-  const touchWidth = Math.max(width, MIN_TOUCH_SIZE);
-  return {
-    position: "absolute",
-    left: center.x - touchWidth / 2,
-    top: center.y - MIN_TOUCH_SIZE / 2,
-    width: touchWidth,
-    height: MIN_TOUCH_SIZE,
-  };
-}
+type TouchAreaProps = Point & { width: number; label: string; onPress: () => void };
+
+const TouchArea = memoizePressable(function TouchArea({
+  x,
+  y,
+  width,
+  label,
+  onPress,
+}: TouchAreaProps): ReactNode {
+  const frame = { left: x - width / 2, top: y - MIN_TOUCH_SIZE / 2, width };
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      style={[styles.touchArea, frame]}
+      onPress={onPress}
+    />
+  );
+});
 
 /** The content of a `DrawingCanvas`: the part with a dimension label to tap for each flange. */
 export function ProfileDrawing({
@@ -40,11 +50,12 @@ export function ProfileDrawing({
       {labelBoxes.map(
         (box, index) =>
           box && (
-            <Pressable
+            <TouchArea
               key={index}
-              role="button"
-              aria-label={getActionLabel(index)}
-              style={getTouchArea(box)}
+              x={Math.round(box.center.x)}
+              y={Math.round(box.center.y)}
+              width={Math.max(box.width, MIN_TOUCH_SIZE)}
+              label={getActionLabel(index)}
               onPress={() => onPressDimension(index)}
             />
           ),
@@ -52,3 +63,7 @@ export function ProfileDrawing({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  touchArea: { position: "absolute", height: MIN_TOUCH_SIZE },
+});

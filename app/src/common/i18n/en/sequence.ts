@@ -13,6 +13,7 @@ export const sequence = {
     message: "Add a machine, a punch and a die in Setup.",
   },
   selectStep: "Step {{number}}, bend {{bendNumber}}",
+  punchReversed: "Punch reversed",
   dragStep: "Drag step {{number}}",
   toolButtons: { punch: "Step {{number}} punch: {{name}}", die: "Step {{number}} die: {{name}}" },
   actions: {

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { Button } from "../../../common/components/Button";
-import { Notice } from "../../../common/components/Notice";
+import { Notice, type NoticeProps } from "../../../common/components/Notice";
 import { Screen } from "../../../common/components/Screen";
 import { useLayout } from "../../../common/layout/LayoutProvider";
 import type { PartScreenProps, PartStep } from "../../../common/routes";
@@ -47,8 +47,6 @@ function ProgramView({ planned, sequence, onOpenStep }: Props): ReactNode {
   const program = createProgram(planned, reference, context);
   const { isCorrected, ...depthStatus } = program.depthStatus;
   const { criticalCount, directCriticalCount } = summarizePlan(planned.input.part, plan);
-  const isTableScrolling =
-    useWindowDimensions().height >= MIN_SCROLLING_TABLE_WINDOW_HEIGHT && !isPhone;
   const Steps = isPhone ? ProgramCards : ProgramTable;
   const rows = steps.map((step, index) => ({
     step,
@@ -56,6 +54,46 @@ function ProgramView({ planned, sequence, onOpenStep }: Props): ReactNode {
     cells: getCells(program.rows[index], index, t),
     previousTexts: getPreviousTexts(step, sequence.steps[index], machine, reference, context),
   }));
+
+  const possibleNotices: (NoticeProps | false | undefined)[] = [
+    program.error && {
+      tone: "error",
+      ...program.error,
+      action: { label: t("program.invalid.action"), onPress: () => onOpenStep("Sequence") },
+    },
+    program.blankWarning !== undefined && {
+      tone: "warning",
+      message: program.blankWarning,
+      action: { label: t("sequence.openAdjust"), onPress: () => onOpenStep("Adjust") },
+    },
+    plan.isValid &&
+      directCriticalCount < criticalCount && {
+        tone: "neutral",
+        message: t("program.indirectCritical", { count: criticalCount - directCriticalCount }),
+      },
+    haveValuesChanged(steps, sequence.steps) && {
+      tone: "info",
+      title: t("program.changed.title"),
+      message: t("program.changed.message"),
+      action: {
+        label: t("program.changed.accept"),
+        onPress: () => saveSequence({ ...sequence, ...toStoredSteps(plan) }),
+      },
+    },
+    unconfirmedStep && {
+      tone: "warning",
+      message: t("program.confirmTools.notice", {
+        punch: unconfirmedStep.punch.name,
+        die: unconfirmedStep.die.name,
+      }),
+      action: { label: t("program.confirmTools.action"), onPress: () => setDialog("tools") },
+    },
+  ];
+  const notices = possibleNotices.filter((notice) => !!notice);
+  const isTableScrolling =
+    useWindowDimensions().height >= MIN_SCROLLING_TABLE_WINDOW_HEIGHT &&
+    !isPhone &&
+    notices.length < 2;
 
   function saveCorrection(stepIndex: number, correctionMm?: number): void {
     saveSequence({
@@ -71,47 +109,9 @@ function ProgramView({ planned, sequence, onOpenStep }: Props): ReactNode {
         contentContainerStyle={[styles.content, isTableScrolling && styles.fill]}
       >
         <ProgramSummary planned={planned} program={program} />
-        {program.error && (
-          <Notice
-            tone="error"
-            {...program.error}
-            action={{ label: t("program.invalid.action"), onPress: () => onOpenStep("Sequence") }}
-          />
-        )}
-        {program.blankWarning !== undefined && (
-          <Notice
-            tone="warning"
-            message={program.blankWarning}
-            action={{ label: t("sequence.openAdjust"), onPress: () => onOpenStep("Adjust") }}
-          />
-        )}
-        {plan.isValid && directCriticalCount < criticalCount && (
-          <Notice
-            tone="neutral"
-            message={t("program.indirectCritical", { count: criticalCount - directCriticalCount })}
-          />
-        )}
-        {haveValuesChanged(steps, sequence.steps) && (
-          <Notice
-            tone="info"
-            title={t("program.changed.title")}
-            message={t("program.changed.message")}
-            action={{
-              label: t("program.changed.accept"),
-              onPress: () => saveSequence({ ...sequence, ...toStoredSteps(plan) }),
-            }}
-          />
-        )}
-        {unconfirmedStep && (
-          <Notice
-            tone="warning"
-            message={t("program.confirmTools.notice", {
-              punch: unconfirmedStep.punch.name,
-              die: unconfirmedStep.die.name,
-            })}
-            action={{ label: t("program.confirmTools.action"), onPress: () => setDialog("tools") }}
-          />
-        )}
+        {notices.map((notice) => (
+          <Notice key={notice.message} {...notice} />
+        ))}
         <Steps program={program} rows={rows} />
         <View style={styles.footer}>
           <Notice

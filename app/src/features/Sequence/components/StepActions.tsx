@@ -11,6 +11,7 @@ import { View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
 import { Icon, type IconName } from "../../../common/components/Icon";
+import { memoizePressable } from "../../../common/components/memoizePressable";
 import { Text } from "../../../common/components/Text";
 import type { PlannedStep } from "../../../common/steps/plannedPart";
 import type { SequenceEditor } from "../hooks/useSequenceEditor";
@@ -19,6 +20,32 @@ import { useSequenceStyles } from "../styles/useSequenceStyles";
 type Props = { steps: PlannedStep[]; stepIndex: number; editor: SequenceEditor };
 
 type Action = { icon: IconName; label: string; isEnabled: boolean; onPress: () => void };
+
+const ActionButton = memoizePressable(function ActionButton({
+  icon,
+  label,
+  isEnabled,
+  onPress,
+}: Action): ReactNode {
+  const styles = useSequenceStyles();
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={label}
+      disabled={!isEnabled}
+      onPress={onPress}
+      style={[styles.action, !isEnabled && styles.disabled]}
+    >
+      <>
+        <Icon name={icon} size={24} />
+        <Text variant="labelSmall" maxFontSizeMultiplier={1.1} style={styles.centeredText}>
+          {label}
+        </Text>
+      </>
+    </TouchableRipple>
+  );
+});
 
 /** The edits of the selected step. Moving it by button is the alternative to dragging. */
 export function StepActions({ steps, stepIndex, editor }: Props): ReactNode {
@@ -64,23 +91,8 @@ export function StepActions({ steps, stepIndex, editor }: Props): ReactNode {
       aria-label={t("steps.step", { number: stepIndex + 1 })}
       style={styles.actions}
     >
-      {actions.map(({ icon, label, isEnabled, onPress }) => (
-        <TouchableRipple
-          key={icon}
-          borderless
-          role="button"
-          aria-label={label}
-          disabled={!isEnabled}
-          onPress={onPress}
-          style={[styles.action, !isEnabled && styles.disabled]}
-        >
-          <>
-            <Icon name={icon} size={24} />
-            <Text variant="labelSmall" maxFontSizeMultiplier={1.1} style={styles.centeredText}>
-              {label}
-            </Text>
-          </>
-        </TouchableRipple>
+      {actions.map((action) => (
+        <ActionButton key={action.icon} {...action} />
       ))}
     </View>
   );

@@ -129,9 +129,14 @@ export const StepRow = memo(function StepRow({
           </View>
         </View>
         {isPhone && toolButtons}
-        {((isPhone && handling) || step.hasToolChange || retract !== undefined) && (
+        {((isPhone && (handling || step.punchReversed)) ||
+          step.hasToolChange ||
+          retract !== undefined) && (
           <View style={styles.badges}>
             {isPhone && handling && <Badge {...handling} />}
+            {isPhone && step.punchReversed && (
+              <Badge tone="neutral" icon="flip-horizontal" label={t("sequence.punchReversed")} />
+            )}
             {step.hasToolChange && <Badge tone="info" icon="tools" label={t("steps.toolChange")} />}
             {retract !== undefined && (
               <Badge tone="warning" icon="arrow-expand-right" label={retract} />

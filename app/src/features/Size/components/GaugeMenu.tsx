@@ -1,5 +1,5 @@
 import { findSheetGauge, listSheetGauges, type GaugeTable } from "@bendline/bending";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -16,7 +16,11 @@ type Props = {
   onChange: (thicknessMm: number) => void;
 };
 
-export function GaugeMenu({ table, thicknessMm, onChange }: Props): ReactNode {
+export const GaugeMenu = memo(function GaugeMenu({
+  table,
+  thicknessMm,
+  onChange,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { fineLength } = useUnits();
   const currentGauge = findSheetGauge(table, thicknessMm ?? 0)?.gauge;
@@ -48,7 +52,7 @@ export function GaugeMenu({ table, thicknessMm, onChange }: Props): ReactNode {
       )}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { marginTop: (CONTROL_HEIGHT - MIN_TOUCH_SIZE) / 2 },

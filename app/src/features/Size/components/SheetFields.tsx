@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useCallback, useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -26,6 +26,11 @@ export function SheetFields(): ReactNode {
   const materialOptions = sortByName(materials)
     .filter((other) => isLive(other) || other === material)
     .map((other) => ({ value: other.id, label: formatRecordName(other, t) }));
+  const bendLength = useMemo(() => ({ ...length, decimals: 0 }), [length]);
+  const setThickness = useCallback(
+    (thicknessMm: number | null) => editContent(() => ({ thicknessMm })),
+    [editContent],
+  );
   const radiusMm = sizedPart?.analysis.bends[0].insideRadiusMm;
 
   return (
@@ -46,14 +51,14 @@ export function SheetFields(): ReactNode {
           order={FIELD_ORDER.sheet}
           value={content.thicknessMm}
           error={hasAllLengths || content.thicknessMm !== null ? errors.thicknessMm : undefined}
-          onChange={(thicknessMm) => editContent(() => ({ thicknessMm }))}
+          onChange={setThickness}
           style={styles.fill}
         />
         {material?.gaugeTable && (
           <GaugeMenu
             table={material.gaugeTable}
             thicknessMm={content.thicknessMm}
-            onChange={(thicknessMm) => editContent(() => ({ thicknessMm }))}
+            onChange={setThickness}
           />
         )}
       </View>
@@ -73,7 +78,7 @@ export function SheetFields(): ReactNode {
       />
       <NumberField
         label={t("size.bendLength")}
-        quantity={{ ...length, decimals: 0 }}
+        quantity={bendLength}
         order={FIELD_ORDER.sheet}
         value={content.bendLengthMm}
         error={errors.bendLengthMm}
