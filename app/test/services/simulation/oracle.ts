@@ -56,7 +56,8 @@ export function createOracle(server: FakeServer) {
   function assertNoLostDelete() {
     for (const { record } of expectedDeletes) {
       const versions = listVersions(record.id);
-      const isApplied = versions.some((other) => !isLive(other) && other.version > record.version);
+      // The versions are equal when a restored record is deleted again before it is sent.
+      const isApplied = versions.some((other) => !isLive(other) && other.version >= record.version);
       assert(isApplied || versions.length === 0, `delete of ${record.id} was lost`);
     }
   }

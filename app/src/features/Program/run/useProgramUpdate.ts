@@ -40,22 +40,23 @@ function hasContactReadingChanged(
 /** The part's current program for the run's machine and blank, when it differs from the run's. */
 export function useProgramUpdate(run: Run, running: PlannedPart): ProgramUpdate | undefined {
   const openPart = useOpenPart();
-  const { sizedPart, sequences, machines, testBends } = openPart;
+  const { sizedPart, sequences, machines, tools, testBends } = openPart;
   const machine = machines.find(({ id }) => id === run.input.machine.id);
   const { id: sequenceId, steps } = sequences.find(
     ({ machineId }) => machineId === machine?.id,
   ) ?? { id: run.sequenceId, steps: run.steps };
   const { blankLengthMm } = run.input.part;
+  const { part, material } = sizedPart?.isProfileValid ? sizedPart : run.input;
 
   const planned = useMemo(() => {
-    if (!sizedPart?.isProfileValid || !machine) return undefined;
+    if (!machine) return undefined;
     const input = createPlanInput(
-      { ...sizedPart, part: { ...sizedPart.part, blankLengthMm } },
+      { part: { ...part, blankLengthMm }, material, tools },
       machine,
       testBends,
     );
     return createPlannedPart(input, steps);
-  }, [sizedPart, steps, machine, testBends, blankLengthMm]);
+  }, [part, material, tools, steps, machine, testBends, blankLengthMm]);
   if (!planned) return undefined;
 
   const signature = getProgramSignature(planned);
