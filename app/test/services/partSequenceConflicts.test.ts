@@ -40,3 +40,16 @@ test("settles two saves of a sequence that differ only in their time", async () 
 
   expect(await tablet.listQueue()).toEqual([]);
 });
+
+test("sends a later choice of variant although the sequence has a newer version", async () => {
+  const savedAt = "2026-02-01T08:05:00.000Z";
+  await tablet.shop.records.save("sequences", createSequence({ savedAt }));
+  tablet.server.saveRecord("sequences", createSequence({ savedAt: "2026-02-01T08:01:00.000Z" }));
+
+  await tablet.syncNow();
+
+  expect(tablet.server.findRecord("sequences", "sequence-1")).toMatchObject({
+    savedAt,
+    version: 3,
+  });
+});

@@ -1,6 +1,6 @@
 import { startTransition, useOptimistic } from "react";
 
-import { getSavedAtMs } from "../../services/shop/partService";
+import { getSavedAtMs } from "../../services/api/recordRules";
 import { useServices } from "../ServicesProvider";
 import { useErrorSnackbar } from "../useErrorText";
 import { useSequences } from "../useRecords";

@@ -1,4 +1,4 @@
-import { evaluateSequence, getBendSetup, selectEffectiveTestBends } from "@bendline/bending";
+import { evaluateSequence } from "@bendline/bending";
 
 import type { PlannedPart, ShopPlanInput } from "../../common/steps/plannedPart";
 import type { RecordInput } from "../../services/api/records";
@@ -20,8 +20,8 @@ export function getNextMeasurementTime({ testBends }: ShopPlanInput, currentTime
 }
 
 /**
- * The depths at which the measured piece may have been bent: the step's own, preceded by the one
- * from before a recent test bend. Assuming the newer one would apply that correction twice.
+ * The depths at which the measured piece may have been bent: the step's own, preceded by those
+ * from before each recent test bend. Assuming the newest would apply a correction twice.
  */
 export function listPossibleDepths(
   { input, steps }: PlannedPart,
@@ -29,9 +29,10 @@ export function listPossibleDepths(
   currentTime: Date,
 ): number[] {
   const step = steps[stepIndex];
-  const newest = selectEffectiveTestBends(getBendSetup(input, step), input.testBends).at(-1);
-  const isRecent = newest && currentTime.getTime() - getMeasuredAtMs(newest) < RECENT_TEST_BEND_MS;
-  const testBends = input.testBends.filter((testBend) => !isRecent || testBend !== newest);
-  const previousDepthMm = evaluateSequence({ ...input, testBends }, steps).steps[stepIndex].depthMm;
-  return [...new Set([previousDepthMm, step.depthMm])].filter((depthMm) => depthMm !== null);
+  const previousDepthsMm = input.testBends.flatMap((testBend, index) => {
+    if (currentTime.getTime() - getMeasuredAtMs(testBend) > RECENT_TEST_BEND_MS) return [];
+    const testBends = input.testBends.slice(0, index);
+    return evaluateSequence({ ...input, testBends }, steps).steps[stepIndex].depthMm;
+  });
+  return [...new Set([...previousDepthsMm, step.depthMm])].filter((depthMm) => depthMm !== null);
 }

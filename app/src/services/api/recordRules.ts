@@ -1,6 +1,6 @@
 import isEqual from "fast-deep-equal";
 
-import type { AnyRecord, Collection, RecordKey, ServerField } from "./records";
+import type { AnyRecord, Collection, RecordKey, Sequence, ServerField } from "./records";
 
 /** Every collection comes after the ones that it refers to. */
 export const COLLECTIONS: readonly Collection[] = [
@@ -31,6 +31,11 @@ const REFERENCE_FIELDS: Partial<Record<string, Collection>> = {
 /** Returns false for a tombstone. */
 export function isLive(record: { deletedAt?: string }): boolean {
   return record.deletedAt === undefined;
+}
+
+/** The sequence with the latest value is its part's active one. */
+export function getSavedAtMs({ savedAt, updatedAt }: Partial<Sequence>): number {
+  return new Date(savedAt ?? updatedAt ?? 0).getTime();
 }
 
 export function omitServerFields(record: object): object {

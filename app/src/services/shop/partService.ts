@@ -1,4 +1,4 @@
-import { isLive } from "../api/recordRules";
+import { getSavedAtMs, isLive } from "../api/recordRules";
 import type { Part, Sequence } from "../api/records";
 import { ServiceError } from "../api/ServiceError";
 import { deleteDraft, findDraft, storeDraft } from "../database/drafts";
@@ -94,9 +94,4 @@ async function listLiveSequences(transaction: Transaction, partId: string): Prom
   return sequences
     .filter(isLive)
     .sort((a, b) => getSavedAtMs(b) - getSavedAtMs(a) || (a.id < b.id ? -1 : 1));
-}
-
-/** The sequence with the latest value is its part's active one. */
-export function getSavedAtMs({ savedAt, updatedAt }: Partial<Sequence>): number {
-  return new Date(savedAt ?? updatedAt ?? 0).getTime();
 }

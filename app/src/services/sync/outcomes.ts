@@ -1,4 +1,4 @@
-import { hasSameContent } from "../api/recordRules";
+import { getSavedAtMs, hasSameContent, isLive } from "../api/recordRules";
 import type { AnyRecord } from "../api/records";
 import type { ServiceError } from "../api/ServiceError";
 import {
@@ -53,7 +53,17 @@ function isConflict({ code, field }: ServiceError): boolean {
   return code === "version_conflict" || code === "not_found" || isPartDeleted;
 }
 
-/** Removes `mutation` and returns true when the server's copy already has its content. */
+/** A later `savedAt` makes a sequence the active one, so it is sent again on the newer version. */
+function isLaterSelection(record: AnyRecord, serverCopy: AnyRecord): boolean {
+  return (
+    "savedAt" in record &&
+    isLive(record) &&
+    record.version < serverCopy.version &&
+    getSavedAtMs(record) > getSavedAtMs(serverCopy)
+  );
+}
+
+/** Resolves `mutation` and returns true when the server's copy already has its content. */
 export async function settleIfEqual(
   transaction: Transaction,
   mutation: Mutation,
@@ -62,7 +72,17 @@ export async function settleIfEqual(
   // Two devices never save a sequence at the same time, so `savedAt` is no difference.
   const savedAt = serverCopy && "savedAt" in serverCopy && { savedAt: serverCopy.savedAt };
   if (!hasSameContent({ ...mutation.record, ...savedAt }, serverCopy)) return false;
-  if (serverCopy) await acknowledgeMutation(transaction, mutation, serverCopy);
-  else await deleteMutation(transaction, mutation);
+  if (!serverCopy) {
+    await deleteMutation(transaction, mutation);
+  } else if (isLaterSelection(mutation.record, serverCopy)) {
+    const record = { ...mutation.record, version: serverCopy.version };
+    await updateMutation(transaction, mutation, {
+      record,
+      status: "waiting",
+      idempotencyKey: null,
+    });
+  } else {
+    await acknowledgeMutation(transaction, mutation, serverCopy);
+  }
   return true;
 }

@@ -26,7 +26,9 @@ describe("test bend", () => {
   });
 
   it("asks which Y bent a piece that is measured just after a correction", async () => {
-    const testBends = [createTestBend({ measuredAt: new Date().toISOString() })];
+    const testBends = ["first", "second"].map((id) =>
+      createTestBend({ id, measuredAt: new Date().toISOString() }),
+    );
     await openDialog("Enter a test bend", { testBends });
 
     await enterNumber("Measured inside angle", "92");

@@ -2,13 +2,15 @@ import { act, screen } from "@testing-library/react-native";
 
 import { createPlannedRecords } from "../../support/partRecords";
 import {
+  createDie,
   createFlanges,
   createMachine,
   createPart,
+  createPunch,
   createSequence,
   createStep,
 } from "../../support/recordFactories";
-import { pressButton, renderPartStep } from "../../support/renderApp";
+import { enterNumber, pressButton, renderPartStep } from "../../support/renderApp";
 
 async function startRun(records = createPlannedRecords()) {
   const app = await renderPartStep("Run", { records });
@@ -102,4 +104,57 @@ describe("after the Y reference has changed", () => {
     expect(await screen.findAllByText("Y 156.35 → Y 141.35")).toHaveLength(2);
     expect(screen.queryByRole("button", { name: "Keep the current values" })).toBeNull();
   });
+});
+
+describe("when a tool's height changes in a piece, after a declined update", () => {
+  beforeEach(async () => {
+    const ramReference = { readingMm: 150, direction: "rises", stackHeightMm: 182 };
+    const tools = [createPunch(), createPunch({ id: "punch-other" }), createDie()];
+    const { server } = await startRun(
+      createPlannedRecords({ machines: [createMachine({ ramReference })], tools }),
+    );
+    const steps = [1, 0].map((bendIndex, order) =>
+      createStep({ order, bendIndex, gaugeSide: "end", punchId: "punch-other" }),
+    );
+    await saveOnServer(server, "sequences", createSequence({ steps }));
+    for (const label of [
+      "Review the change",
+      "Keep the current values",
+      "Check tools",
+      "It reads 150.00",
+      "Next bend",
+    ])
+      await pressButton(label);
+    server.saveRecord("tools", createPunch({ heightMm: 110 }));
+  });
+
+  it("hides the old Y, also from the test bend dialog", async () => {
+    expect(await screen.findByLabelText("Y: —")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Angle is off" })).toBeNull();
+  });
+
+  it("starts the other program at its first step", async () => {
+    await pressButton("Review the change");
+    await pressButton("Use the new values");
+
+    expect(await screen.findByRole("heading", { name: "Step 1 of 2" })).toBeOnTheScreen();
+  });
+});
+
+test("accepts a change that needs a longer blank than the run's", async () => {
+  const { server } = await startRun(
+    createPlannedRecords({ parts: [createPart({ blankLengthMm: 194 })] }),
+  );
+  const flanges = createFlanges([50, 190, 50]).map((flange) => ({
+    ...flange,
+    critical: flange.index === 1,
+  }));
+  await saveOnServer(server, "parts", createPart({ flanges }));
+
+  await pressButton("Review the change");
+  await pressButton("Use the new values");
+  await enterNumber("Blank length in hand", "283.88");
+  await pressButton("Start");
+
+  expect(await screen.findByLabelText("X: 48.97 mm")).toBeOnTheScreen();
 });

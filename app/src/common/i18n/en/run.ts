@@ -38,9 +38,10 @@ export const run = {
   update: {
     pending: "You can switch after this piece.",
     title: "This program was changed",
+    restart: "The piece in hand doesn't fit the new values. Set it aside and start at step 1.",
     review: "Review the change",
     unsafe: "The Y reference or a tool's height has changed. The old Y must not be used.",
-    invalid: "The changed program has errors",
+    invalid: "With this run's blank, the changed program has errors",
 
     change: "{{previous}} → {{current}}",
     accept: "Use the new values",

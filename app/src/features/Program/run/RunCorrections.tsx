@@ -32,18 +32,16 @@ export function RunCorrections({ run, planned, stepIndex, onChange }: Props): Re
 
   function saveCorrection(correctedIndex: number, correctionMm?: number): void {
     onChange({ ...run, steps: setBackgaugeCorrection(run.steps, correctedIndex, correctionMm) });
-    // The saved sequence may have been edited since the run started.
-    const sequence = sequences.find(
-      ({ id, machineId }) => id === run.sequenceId && machineId === machine.id,
-    );
-    const savedIndex = sequence
-      ? findEquivalentStep(sequence.steps, run.steps, correctedIndex)
-      : -1;
-    if (sequence && savedIndex >= 0)
+    // The variants may have changed since the run started. The newest with this step takes it.
+    for (const sequence of sequences.filter(({ machineId }) => machineId === machine.id)) {
+      const savedIndex = findEquivalentStep(sequence.steps, run.steps, correctedIndex);
+      if (savedIndex < 0) continue;
       saveVariant({
         ...sequence,
         steps: setBackgaugeCorrection(sequence.steps, savedIndex, correctionMm),
       });
+      return;
+    }
   }
 
   return (

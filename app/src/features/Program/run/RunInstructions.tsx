@@ -21,12 +21,12 @@ type Props = {
   description: StepDescription;
 };
 
-/** What to do before the stroke: which tools to mount, and how to hold the part. */
+/** What to do before the stroke: the tools to mount, how to hold the part, and the retract. */
 export function RunInstructions({
   steps,
   stepIndex,
   run: { progress, initialPieceCount },
-  description: { handling, punch, die },
+  description: { handling, retract, punch, die },
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useRunStyles();
@@ -66,6 +66,7 @@ export function RunInstructions({
           </Text>
         </View>
       </View>
+      {retract !== undefined && <Notice tone="warning" icon="arrow-expand-right" title={retract} />}
     </>
   );
 }

@@ -31,7 +31,6 @@ const START_POSITION: RunPosition = { stepIndex: 0, completedPieceCount: 0, piec
 
 type Props = PropsWithChildren<{
   planned: PlannedPart;
-  sequenceId: string;
   initialProgress?: RunPosition;
   onStart: (run: Run) => void;
 }>;
@@ -39,7 +38,6 @@ type Props = PropsWithChildren<{
 /** Confirms the blank. `children` is a notice that is shown until another blank is typed. */
 export function RunStart({
   planned: saved,
-  sequenceId,
   initialProgress = START_POSITION,
   onStart,
   children,
@@ -68,7 +66,7 @@ export function RunStart({
       editContent(() => ({ blankLengthMm }));
       commitContent();
     }
-    onStart(createRun(sequenceId, planned, { ...initialProgress, pieceCount }));
+    onStart(createRun(planned, { ...initialProgress, pieceCount }));
   }
 
   const profile = createAdjustedProfile(

@@ -64,7 +64,11 @@ export function RunStep({ run, planned, stepIndex, update, onReview, onChange }:
 
   return (
     <>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.columns}>
+      <ScrollView
+        key={stepIndex}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.columns}
+      >
         <View style={styles.drawingColumn}>
           <UpdateNotice update={update} isBetweenPieces={stepIndex === 0} onReview={onReview} />
           <RunInstructions
@@ -91,7 +95,9 @@ export function RunStep({ run, planned, stepIndex, update, onReview, onChange }:
         </View>
       </ScrollView>
       <View style={styles.footer}>
-        <RunCorrections run={run} planned={planned} stepIndex={stepIndex} onChange={onChange} />
+        {!update?.isDepthUnsafe && (
+          <RunCorrections run={run} planned={planned} stepIndex={stepIndex} onChange={onChange} />
+        )}
         <View style={[styles.buttons, styles.stepButtons]}>
           <IconButton
             icon="chevron-left"

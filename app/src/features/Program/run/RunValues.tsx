@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card } from "../../../common/components/Card";
-import { Notice } from "../../../common/components/Notice";
 import { Statistic } from "../../../common/components/Statistic";
 import { Text } from "../../../common/components/Text";
 import { useLayout } from "../../../common/layout/LayoutProvider";
@@ -18,7 +17,7 @@ export function RunValues({ description, machine, isDepthHidden }: Props): React
   const { t } = useTranslation();
   const styles = useRunStyles();
   const { isPhone } = useLayout();
-  const { backgauge, depth, gaugeHeight, angle, correction, retract, punch, die } = description;
+  const { backgauge, depth, gaugeHeight, angle, correction, punch, die } = description;
   const { columnLabels, angleConvention, hasGaugeHeightAxis, ramReference } = machine;
   const fontSize = isPhone ? 64 : 116;
 
@@ -31,7 +30,7 @@ export function RunValues({ description, machine, isDepthHidden }: Props): React
         fontSize={fontSize}
         style={styles.axis}
       />
-      {retract !== undefined && <Notice tone="warning" icon="arrow-expand-right" title={retract} />}
+
       <AxisCard
         label={columnLabels.depth}
         value={isDepthHidden ? { text: t("common.noValue"), unit: "" } : depth}

@@ -1,3 +1,4 @@
+import isEqual from "fast-deep-equal";
 import { useState, type ReactNode } from "react";
 
 import { Button } from "../../../common/components/Button";
@@ -46,6 +47,21 @@ function listStepTexts(
   ];
 }
 
+function haveSameFirstSteps(first: PlannedPart, second: PlannedPart, stepCount: number): boolean {
+  const [firstValues, secondValues] = [first, second].map(({ steps }) =>
+    steps
+      .slice(0, stepCount)
+      .map((step) => [
+        step.bendIndex,
+        step.gaugeSide,
+        step.flip,
+        step.bendAngleDeg,
+        step.backgaugeMm,
+      ]),
+  );
+  return first.steps.length === second.steps.length && isEqual(firstValues, secondValues);
+}
+
 export function UpdateOffer({ run, planned, update, onDecided }: Props): ReactNode {
   const context = useTextContext();
   const { t } = context;
@@ -55,11 +71,13 @@ export function UpdateOffer({ run, planned, update, onDecided }: Props): ReactNo
   const [previousFlatLength, flatLength] = [planned, update.planned].map(({ plan }) =>
     formatQuantity(plan.flatLengthMm, length),
   );
-  const hasSameOrder = planned.steps.every(
-    ({ bendIndex }, index) => bendIndex === update.planned.steps.at(index)?.bendIndex,
-  );
+  const hasNewFlatLength = flatLength !== previousFlatLength;
   const progress = { ...run.progress, stepIndex: run.progress.stepIndex ?? 0 };
-  const updatedProgress = { ...progress, stepIndex: hasSameOrder ? progress.stepIndex : 0 };
+  const canFinishPiece =
+    !hasNewFlatLength && haveSameFirstSteps(planned, update.planned, progress.stepIndex);
+  // Errors that come from the run's blank go away when a new one is entered.
+  const canAccept = isValid || (hasNewFlatLength && update.planned.steps.length > 0);
+  const updatedProgress = { ...progress, stepIndex: canFinishPiece ? progress.stepIndex : 0 };
 
   function renderStepChanges(_step: PlannedStep, index: number): ReactNode {
     const previousTexts = listStepTexts(planned, index, context);
@@ -84,16 +102,15 @@ export function UpdateOffer({ run, planned, update, onDecided }: Props): ReactNo
   }
 
   function acceptUpdate(): void {
-    if (flatLength === previousFlatLength)
-      onDecided(createRun(update.sequenceId, update.planned, updatedProgress));
+    if (!hasNewFlatLength) onDecided(createRun(update.planned, updatedProgress));
     else setIsConfirmingBlank(true);
   }
 
-  if (isConfirmingBlank && isValid)
+  if (isConfirmingBlank && canAccept)
     return (
       <RunStart
         planned={update.planned}
-        sequenceId={update.sequenceId}
+
         initialProgress={updatedProgress}
         onStart={onDecided}
       />
@@ -109,7 +126,7 @@ export function UpdateOffer({ run, planned, update, onDecided }: Props): ReactNo
             message={describeFirstError(update.planned, context)}
           />
         )}
-        {flatLength !== previousFlatLength && (
+        {hasNewFlatLength && (
           <Notice
             tone="warning"
             title={t("size.summary.flatLength")}
@@ -117,7 +134,10 @@ export function UpdateOffer({ run, planned, update, onDecided }: Props): ReactNo
           />
         )}
         {isValid && update.planned.steps.map(renderStepChanges)}
-        {isValid && <Button label={t("run.update.accept")} onPress={acceptUpdate} />}
+        {progress.stepIndex > 0 && !canFinishPiece && (
+          <Notice tone="warning" message={t("run.update.restart")} />
+        )}
+        {canAccept && <Button label={t("run.update.accept")} onPress={acceptUpdate} />}
         {!update.isDepthUnsafe && (
           <Button
             variant="neutral"

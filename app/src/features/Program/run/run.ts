@@ -7,7 +7,6 @@ import { getDisplayedDepth } from "../depthScale";
 
 /** Stored in local state, with a copy of its inputs, so that no synced edit changes its values. */
 export type Run = {
-  sequenceId: string;
   input: ShopPlanInput;
   steps: StepParameters[];
   progress: RunProgress;
@@ -19,15 +18,10 @@ export type Run = {
 
 export type RunPosition = Pick<RunProgress, "stepIndex" | "completedPieceCount" | "pieceCount">;
 
-export function createRun(
-  sequenceId: string,
-  { input, plan, steps }: PlannedPart,
-  position: RunPosition,
-): Run {
+export function createRun({ input, plan, steps }: PlannedPart, position: RunPosition): Run {
   const blankLengthMm = input.part.blankLengthMm ?? plan.flatLengthMm;
   const tools = [...new Set(steps.flatMap(({ punch, die }) => [punch, die]))];
   return {
-    sequenceId,
     input: { ...input, tools },
     steps: steps.map(toStepParameters),
     progress: { ...position, stepCount: steps.length, blankLengthMm },

@@ -10,7 +10,6 @@ import { createDepthScale } from "../depthScale";
 import { getProgramSignature, type Run } from "./run";
 
 export type ProgramUpdate = {
-  sequenceId: string;
   planned: PlannedPart;
   signature: string;
   /** The Y reference or a tool's height changed, so the run's Y could drive the punch into the die. */
@@ -42,9 +41,7 @@ export function useProgramUpdate(run: Run, running: PlannedPart): ProgramUpdate 
   const openPart = useOpenPart();
   const { sizedPart, sequences, machines, tools, testBends } = openPart;
   const machine = machines.find(({ id }) => id === run.input.machine.id);
-  const { id: sequenceId, steps } = sequences.find(
-    ({ machineId }) => machineId === machine?.id,
-  ) ?? { id: run.sequenceId, steps: run.steps };
+  const { steps } = sequences.find(({ machineId }) => machineId === machine?.id) ?? run;
   const { blankLengthMm } = run.input.part;
   const { part, material } = sizedPart?.isProfileValid ? sizedPart : run.input;
 
@@ -60,11 +57,7 @@ export function useProgramUpdate(run: Run, running: PlannedPart): ProgramUpdate 
   if (!planned) return undefined;
 
   const signature = getProgramSignature(planned);
-  if ([getProgramSignature(running), run.declinedSignature].includes(signature)) return undefined;
-  return {
-    sequenceId,
-    planned,
-    signature,
-    isDepthUnsafe: hasContactReadingChanged(running, openPart),
-  };
+  const isDepthUnsafe = hasContactReadingChanged(running, openPart);
+  const isKnown = [getProgramSignature(running), run.declinedSignature].includes(signature);
+  return isKnown && !isDepthUnsafe ? undefined : { planned, signature, isDepthUnsafe };
 }

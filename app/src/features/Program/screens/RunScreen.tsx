@@ -48,7 +48,7 @@ export function RunScreen({ navigation, route }: PartScreenProps<"Run">): ReactN
     );
     if (activeSequence && planned?.plan.isValid)
       return (
-        <RunStart planned={planned} sequenceId={activeSequence.id} onStart={startRun}>
+        <RunStart planned={planned} onStart={startRun}>
           {resumeNotice}
         </RunStart>
       );

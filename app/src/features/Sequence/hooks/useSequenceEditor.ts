@@ -28,8 +28,11 @@ export type SequenceEditor = {
   saveAsVariant(name: string): void;
 };
 
-function getSequenceKey({ id, machineId, steps }: PartSequence): string {
-  return JSON.stringify([id, machineId, steps.map(toStepParameters)]);
+function getSequenceKey(
+  { id, machineId, steps }: PartSequence,
+  radiusOverrideMm: number | null,
+): string {
+  return JSON.stringify([id, machineId, radiusOverrideMm, steps.map(toStepParameters)]);
 }
 
 /** Every edit is saved at once in the active sequence, or in a new one when the part has none. */
@@ -41,14 +44,23 @@ export function useSequenceEditor(input: ShopPlanInput): SequenceEditor {
   const showSnackbar = useSnackbar();
   const openPart = useOpenPart();
   const { partId, activeSequence, sequenceEdits, updateSequenceEdits } = openPart;
+  const { insideRadiusOverrideMm } = openPart.content;
   // Undo must not erase a change that was made elsewhere since the last edit here.
   const isHistoryCurrent =
-    activeSequence && getSequenceKey(activeSequence) === sequenceEdits.savedKey;
+    activeSequence &&
+    getSequenceKey(activeSequence, insideRadiusOverrideMm) === sequenceEdits.savedKey;
   const undoEntries = isHistoryCurrent ? sequenceEdits.undoEntries : [];
 
-  function saveWithHistory(sequence: PartSequence, entries: UndoEntry[]): void {
-    updateSequenceEdits({ undoEntries: entries, savedKey: getSequenceKey(sequence) });
+  function saveWithHistory(
+    sequence: PartSequence,
+    entries: UndoEntry[],
+    radiusMm: number | null = insideRadiusOverrideMm,
+  ): void {
+    updateSequenceEdits({ undoEntries: entries, savedKey: getSequenceKey(sequence, radiusMm) });
     openPart.saveSequence(sequence);
+    if (radiusMm === insideRadiusOverrideMm) return;
+    openPart.editContent(() => ({ insideRadiusOverrideMm: radiusMm }));
+    openPart.commitContent();
   }
 
   function saveEdit(machine: Machine, steps: readonly StepParameters[]): void {
@@ -65,11 +77,6 @@ export function useSequenceEditor(input: ShopPlanInput): SequenceEditor {
     );
   }
 
-  function saveRadius(insideRadiusOverrideMm: number | null): void {
-    openPart.editContent(() => ({ insideRadiusOverrideMm }));
-    openPart.commitContent();
-  }
-
   function setMachine(machine: Machine): void {
     if (!activeSequence || machine.id === activeSequence.machineId) return;
     // A backgauge correction was measured on the previous machine.
@@ -79,23 +86,25 @@ export function useSequenceEditor(input: ShopPlanInput): SequenceEditor {
 
   function setInsideRadius(radiusMm: number): void {
     if (!activeSequence) return;
-    const { insideRadiusOverrideMm } = openPart.content;
     const plan = evaluateSequence(
       { ...input, part: { ...input.part, insideRadiusOverrideMm: radiusMm } },
       activeSequence.steps,
     );
-    saveRadius(radiusMm);
-    saveWithHistory({ ...activeSequence, ...toStoredSteps(plan) }, [
-      ...undoEntries,
-      { sequence: activeSequence, insideRadiusOverrideMm },
-    ]);
+    saveWithHistory(
+      { ...activeSequence, ...toStoredSteps(plan) },
+      [...undoEntries, { sequence: activeSequence, insideRadiusOverrideMm }],
+      radiusMm,
+    );
   }
 
   function undoEdit(): void {
     const entry = undoEntries.at(-1);
     if (!entry || !activeSequence) return;
-    if (entry.insideRadiusOverrideMm !== undefined) saveRadius(entry.insideRadiusOverrideMm);
-    saveWithHistory(restoreSteps(activeSequence, entry), undoEntries.slice(0, -1));
+    saveWithHistory(
+      restoreSteps(activeSequence, entry),
+      undoEntries.slice(0, -1),
+      entry.insideRadiusOverrideMm,
+    );
   }
 
   function saveAsVariant(name: string): void {
