@@ -13,6 +13,7 @@ import {
   tapMenuItem,
 } from "../support/actions";
 import { expect, test } from "../support/fixtures";
+import { PHONE_VIEWPORT } from "../support/partActions";
 import {
   chooseDxfFile,
   chooseOption,
@@ -92,7 +93,7 @@ test("adds a material after correcting a DIN k-factor", async ({ page, shop, api
 });
 
 test("adds a die from the template on a phone", async ({ page, shop, api }) => {
-  await page.setViewportSize({ width: 390, height: 844 });
+  await page.setViewportSize(PHONE_VIEWPORT);
   await openSetup(page, shop.administrator, "Tools");
 
   await tapButton(page, "Add tool");
@@ -200,4 +201,23 @@ test("adds the starter set once when two devices add it", async ({
 
   await expect(page.getByText(/Waiting to sync|Conflict/)).toHaveCount(0);
   expect(await api.listRecords("tools")).toHaveLength(19);
+});
+
+test("keeps an unsaved die on a phone when the session expires", async ({ page, shop, api }) => {
+  const newPassword = "another password";
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await openSetup(page, shop.administrator, "Tools");
+  await tapButton(page, "Add tool");
+  await tapMenuItem(page, "V die");
+  await enterNumber(page, "V opening", "22");
+
+  const currentPassword = shop.administrator.password;
+  await api.sendRequest("POST", "/auth/password", { currentPassword, newPassword });
+  await signIn(page, { ...shop.administrator, password: newPassword });
+  await tapButton(page, "Setup");
+  await tapButton(page, "Save");
+
+  await expect
+    .poll(() => api.listRecords("tools"))
+    .toMatchObject([{ name: "V22 85°", dieOpeningMm: 22 }]);
 });

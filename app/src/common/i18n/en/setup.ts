@@ -72,6 +72,7 @@ export const setup = {
   testBends,
   choose: "Choose",
   saved: "Saved",
+  restored: "Your unsaved changes are back. Save to keep them.",
   saveFailed: "Couldn't save on this device. Your changes are still here.",
   loadFailed: "Couldn't load Setup",
   firstSync: "Waiting for your shop's setup from the server…",

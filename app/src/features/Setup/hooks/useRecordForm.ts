@@ -9,6 +9,7 @@ import { useSnackbar } from "../../../common/components/SnackbarProvider";
 import { useKeypadStore } from "../../../common/fields/KeypadProvider";
 import { useShop } from "../../../context/useShop";
 import type { RecordInput, SetupCollection } from "../../../services/api/records";
+import { useEditRecovery } from "./useEditRecovery";
 import { useSetup } from "./useSetup";
 
 type Options<Name extends SetupCollection, Values, Output> = {
@@ -60,6 +61,7 @@ export function useRecordForm<Name extends SetupCollection, Values extends Field
     setHasUnsavedChanges(hasUnsavedChanges);
     return (): void => setHasUnsavedChanges(false);
   }, [hasUnsavedChanges, setHasUnsavedChanges]);
+  useEditRecovery(form, collection, baseRecord);
 
   // A field's limits can depend on other fields, so each change validates them all.
   useEffect(

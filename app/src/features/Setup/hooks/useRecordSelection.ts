@@ -4,7 +4,7 @@ import { useMemo, useState } from "react";
 import { useLayout } from "../../../common/layout/LayoutProvider";
 import { useLiveRecords } from "../../../context/useRecords";
 import type { RecordInput, RecordOf, SetupCollection } from "../../../services/api/records";
-import { useSetup } from "./useSetup";
+import { useInterruptedEdit, useSetup } from "./useSetup";
 
 export type RecordSelection<Item> = {
   query: UseQueryResult;
@@ -27,13 +27,17 @@ export function useRecordSelection<Name extends SetupCollection>(
     () => [...(query.data ?? [])].sort(compareRecords),
     [query.data, compareRecords],
   );
+  const interruptedRecord = useInterruptedEdit(collection)?.baseRecord;
   const [snapshot, setSelected] = useState<RecordInput<Name>>();
 
   // A record that someone else deletes stays open for as long as it has unsaved changes.
   const keepsSnapshot = snapshot?.version === undefined || hasUnsavedChanges;
   const stored = records.find(({ id }) => id === snapshot?.id);
   const selected =
-    stored ?? (keepsSnapshot ? snapshot : undefined) ?? (isWide ? records.at(0) : undefined);
+    interruptedRecord ??
+    stored ??
+    (keepsSnapshot ? snapshot : undefined) ??
+    (isWide ? records.at(0) : undefined);
   if (selected !== snapshot) setSelected(selected);
 
   function selectRecord(record: RecordInput<Name> | undefined): void {

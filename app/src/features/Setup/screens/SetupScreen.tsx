@@ -2,10 +2,13 @@ import { useState, type ComponentType, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmDialog } from "../../../common/components/ConfirmDialog";
+import { LoadingState } from "../../../common/components/LoadingState";
 import { KeypadProvider } from "../../../common/fields/KeypadProvider";
 import type { RootScreenProps, SetupTab } from "../../../common/routes";
+import { useLocalState } from "../../../context/useLocalState";
 import { useSession } from "../../../context/useSession";
 import { SetupContext } from "../hooks/useSetup";
+import { INTERRUPTED_EDIT_KEY, type InterruptedEdit } from "../interruptedEdit";
 import { MachinesTab } from "../machines/MachinesTab";
 import { MaterialsTab } from "../materials/MaterialsTab";
 import { TestBendsTab } from "../testBends/TestBendsTab";
@@ -21,9 +24,13 @@ const TAB_COMPONENTS: Record<SetupTab, ComponentType> = {
 export function SetupScreen({ navigation, route }: RootScreenProps<"Setup">): ReactNode {
   const { t } = useTranslation();
   const isReadOnly = useSession().me?.role === "operator";
-  const [tab, setTab] = useState(route.params?.tab ?? "machines");
+  const editQuery = useLocalState<InterruptedEdit>(INTERRUPTED_EDIT_KEY);
+  const interruptedEdit = isReadOnly ? undefined : (editQuery.data ?? undefined);
+  const [tab, setTab] = useState(route.params?.tab);
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const [pendingDiscard, setPendingDiscard] = useState<{ action: () => void } | null>(null);
+  if (!tab && !editQuery.isPending) setTab(interruptedEdit?.collection ?? "machines");
+  if (!tab || editQuery.isPending) return <LoadingState />;
   const Tab = TAB_COMPONENTS[tab];
 
   function confirmDiscard(action: () => void): void {
@@ -46,6 +53,7 @@ export function SetupScreen({ navigation, route }: RootScreenProps<"Setup">): Re
         hasUnsavedChanges,
         setHasUnsavedChanges,
         confirmDiscard,
+        interruptedEdit,
       }}
     >
       <KeypadProvider>
