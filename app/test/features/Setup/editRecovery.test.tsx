@@ -38,6 +38,17 @@ it("restores a tool that was never saved", async () => {
   expect(app.server.listLiveRecords("tools")).toMatchObject([{ name: "Shelf 3", kind: "die" }]);
 });
 
+it("refuses to save a restored load rating that is no number", async () => {
+  const app = await renderSetup("tools");
+  await enterText("Max load", "800/");
+  await reopenAfterExpiry(app);
+
+  await pressButton("Save");
+
+  expect(await screen.findByText("Finish typing the number.")).toBeOnTheScreen();
+  expect(screen.queryByText("Saved")).toBeNull();
+});
+
 it("saves into a conflict when another device changed the record meanwhile", async () => {
   const app = await renderSetup("materials");
   await enterText("Name", "S235");

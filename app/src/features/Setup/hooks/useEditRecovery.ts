@@ -7,7 +7,12 @@ import { useServices } from "../../../context/ServicesProvider";
 import { useErrorSnackbar } from "../../../context/useErrorText";
 import { useShop } from "../../../context/useShop";
 import type { RecordInput, SetupCollection } from "../../../services/api/records";
-import { INTERRUPTED_EDIT_KEY, type InterruptedEdit } from "../interruptedEdit";
+import {
+  INTERRUPTED_EDIT_KEY,
+  parseFormValues,
+  serializeFormValues,
+  type InterruptedEdit,
+} from "../interruptedEdit";
 import { useInterruptedEdit, useSetup } from "./useSetup";
 
 /** Stores a form's unsaved values when the session expires, and restores them once. */
@@ -23,13 +28,15 @@ export function useEditRecovery<Values extends FieldValues, Output>(
   const showError = useErrorSnackbar();
   const { hasUnsavedChanges } = useSetup();
   const storedEdit = useInterruptedEdit(collection);
-  const storedValues = storedEdit?.baseRecord.id === baseRecord.id ? storedEdit.values : undefined;
+  const storedValues =
+    storedEdit?.baseRecord.id === baseRecord.id ? storedEdit.serializedValues : undefined;
 
   useEffect(
     () =>
       sessionStore.subscribe(({ signOutReason }) => {
         if (signOutReason !== "expired" || !hasUnsavedChanges) return;
-        const edit: InterruptedEdit = { collection, baseRecord, values: getValues() };
+        const serializedValues = serializeFormValues(getValues());
+        const edit: InterruptedEdit = { collection, baseRecord, serializedValues };
         localState.set(INTERRUPTED_EDIT_KEY, edit).catch(showError);
       }),
     [sessionStore, hasUnsavedChanges, collection, baseRecord, getValues, localState, showError],
@@ -37,7 +44,7 @@ export function useEditRecovery<Values extends FieldValues, Output>(
 
   useEffect(() => {
     if (!storedValues) return;
-    reset(storedValues as Values, { keepDefaultValues: true });
+    reset(parseFormValues(storedValues) as Values, { keepDefaultValues: true });
     showSnackbar(t("setup.restored"));
     localState.delete(INTERRUPTED_EDIT_KEY).catch(showError);
   }, [storedValues, reset, showSnackbar, t, localState, showError]);

@@ -26,11 +26,12 @@ export function SetupScreen({ navigation, route }: RootScreenProps<"Setup">): Re
   const isReadOnly = useSession().me?.role === "operator";
   const editQuery = useLocalState<InterruptedEdit>(INTERRUPTED_EDIT_KEY);
   const interruptedEdit = isReadOnly ? undefined : (editQuery.data ?? undefined);
-  const [tab, setTab] = useState(route.params?.tab);
+  const initialTab = interruptedEdit?.collection ?? route.params?.tab ?? "machines";
+  const [tab, setTab] = useState<SetupTab>();
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const [pendingDiscard, setPendingDiscard] = useState<{ action: () => void } | null>(null);
-  if (!tab && !editQuery.isPending) setTab(interruptedEdit?.collection ?? "machines");
-  if (!tab || editQuery.isPending) return <LoadingState />;
+  if (!tab && !editQuery.isPending) setTab(initialTab);
+  if (!tab) return <LoadingState />;
   const Tab = TAB_COMPONENTS[tab];
 
   function confirmDiscard(action: () => void): void {
