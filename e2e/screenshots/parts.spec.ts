@@ -40,6 +40,7 @@ test("offline and conflict", async ({ page, shop, api, setup, network }) => {
   await api.saveRecord("parts", { ...part, flanges });
   network.reconnect();
   await tapButton(page, "Sync now");
+  await expect(getButton(page, "Review Roof hat")).toBeVisible();
   await captureScreen(page, "sync-conflicts");
   await tapButton(page, "Review Roof hat");
   await captureScreen(page, "sync-conflict");

@@ -72,8 +72,10 @@ export function startSyncEngine(
     });
 
   async function exchangeChanges(): Promise<void> {
-    if (!store.getState().isOnline) await checkHealth(send);
-    store.setState({ isOnline: true });
+    if (!store.getState().isOnline) {
+      await checkHealth(send);
+      store.setState({ isOnline: true, errorCode: undefined });
+    }
     // The push comes last, so that it knows of a change of shop and of a restored server.
     await connection.refreshAccount();
     await pullChanges(write, send);
