@@ -6,6 +6,7 @@ export const sketch = {
   hints: {
     empty: "Tap each corner. Rough is fine: sizes come next.",
     complete: "Tap to add a corner, or drag one to move it.",
+    full: "Drag a corner to move it.",
     tooManySegments: "A profile has at most 12 segments.",
     doublesBack: "That folds back onto the last flange. Tap to one side of it.",
     tooShort: "Tap further from the last corner.",

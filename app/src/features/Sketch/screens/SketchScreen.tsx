@@ -33,6 +33,11 @@ function ToolButton(props: {
   );
 }
 
+function selectHint(segmentCount: number): "empty" | "complete" | "full" {
+  if (segmentCount < MIN_FLANGE_COUNT) return "empty";
+  return segmentCount < MAX_FLANGE_COUNT ? "complete" : "full";
+}
+
 export function SketchScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useSketchStyles();
@@ -41,7 +46,7 @@ export function SketchScreen(): ReactNode {
   const [lastRefusal, setLastRefusal] = useState<{ code: SketchRefusal; points: Point[] }>();
   const refusal = lastRefusal?.points === points ? lastRefusal.code : undefined;
   const segmentCount = Math.max(points.length - 1, 0);
-  const hint = refusal ?? (segmentCount < MIN_FLANGE_COUNT ? "empty" : "complete");
+  const hint = refusal ?? selectHint(segmentCount);
 
   function handleShapeChoice(shape: StartingShape): void {
     setIsChoosingShape(false);
