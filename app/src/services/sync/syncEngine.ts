@@ -16,7 +16,11 @@ const PUSH_DELAY_MS = 200;
 /** Bounds how long a connection can be dead without anyone noticing. */
 const POLL_INTERVAL_MS = 60_000;
 
-const OFFLINE_CODES: ErrorCode[] = ["unreachable", "invalid_response", "service_unavailable"];
+export const OFFLINE_CODES: ErrorCode[] = [
+  "unreachable",
+  "invalid_response",
+  "service_unavailable",
+];
 
 export type SyncState = {
   /** False from a request that finds no server until `/health` answers. */
@@ -72,10 +76,8 @@ export function startSyncEngine(
     });
 
   async function exchangeChanges(): Promise<void> {
-    if (!store.getState().isOnline) {
-      await checkHealth(send);
-      store.setState({ isOnline: true, errorCode: undefined });
-    }
+    if (!store.getState().isOnline) await checkHealth(send);
+    store.setState({ isOnline: true });
     // The push comes last, so that it knows of a change of shop and of a restored server.
     await connection.refreshAccount();
     await pullChanges(write, send);

@@ -72,3 +72,15 @@ test("sends a refused edit again on Retry", async () => {
 
   await waitFor(() => expect(server.findRecord("materials", "material-1").name).toBe("S235"));
 });
+
+test("shows no connection error during the first sync after an outage", async () => {
+  const { network } = await renderApp({ records }, { name: "Sync" });
+  await act(() => network.setOnline(false));
+  await screen.findByText(/Bendline keeps trying/);
+  network.injectFault({ operation: "GET /me", beforeResponse: () => new Promise(() => undefined) });
+
+  await act(() => network.setOnline(true));
+
+  await waitFor(() => expect(screen.queryByText(/Bendline keeps trying/)).toBeNull());
+  expect(screen.queryByText(/^Can't reach the server/)).toBeNull();
+});

@@ -19,6 +19,7 @@ import { useQueue, useSyncState } from "../../../context/useSync";
 import type { MutationStatus } from "../../../services/database/types";
 import { STATUSES_BY_URGENCY } from "../../../services/shop/partList";
 import type { Resolution } from "../../../services/sync/resolution";
+import { OFFLINE_CODES } from "../../../services/sync/syncEngine";
 import { ConflictDialog } from "../components/ConflictDialog";
 import { QueueRow } from "../components/QueueRow";
 
@@ -28,7 +29,9 @@ function ConnectionNotice(): ReactNode {
   const errorCode = useSyncState("errorCode");
   if (!isOnline)
     return <Notice tone="warning" icon="cloud-off-outline" message={t("sync.offline")} />;
-  return errorCode && <Notice tone="error" message={t(`errors.${errorCode}`)} />;
+  // The code of an outage stays set until the first cycle after it has ended.
+  if (!errorCode || OFFLINE_CODES.includes(errorCode)) return null;
+  return <Notice tone="error" message={t(`errors.${errorCode}`)} />;
 }
 
 export function SyncScreen({ navigation, route }: RootScreenProps<"Sync">): ReactNode {
